@@ -1,0 +1,7 @@
+import type { Route } from '@app/navigation/types';
+
+export type SyncParams = {
+  NotSaved: undefined;
+};
+
+export const syncRoutes: Route[] = [];

@@ -1,0 +1,54 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { AccountParams } from '@app/features/account/routes';
+import type { AuthParams } from '@app/features/auth/routes';
+import type { BrowseParams } from '@app/features/browse/routes';
+import type { CollectionParams } from '@app/features/collections/routes';
+import type { FieldParams } from '@app/features/fields/routes';
+import type { HistoryParams } from '@app/features/history/routes';
+import type { InsightParams } from '@app/features/insights/routes';
+import type { ItemParams } from '@app/features/items/routes';
+import type { LabelParams } from '@app/features/labels/routes';
+import type { PhotoParams } from '@app/features/photos/routes';
+import type { SharingParams } from '@app/features/sharing/routes';
+import type { SyncParams } from '@app/features/sync/routes';
+import type { TransferParams } from '@app/features/transfer/routes';
+
+/** The parameters of every screen, by route name. */
+export type RouteParams = AccountParams &
+  AuthParams &
+  BrowseParams &
+  CollectionParams &
+  FieldParams &
+  HistoryParams &
+  InsightParams &
+  ItemParams &
+  LabelParams &
+  PhotoParams &
+  SharingParams &
+  SyncParams &
+  TransferParams;
+
+export type RouteName = keyof RouteParams;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+/**
+ * Where the navigator mounts a screen: at the root of a tab, in the current
+ * tab's stack, above the tabs, or in the stack shown while signed out.
+ */
+export type Presentation =
+  'tab' | 'push' | 'modal' | 'fullScreen' | 'signedOut';
+
+/** One screen that a feature contributes to the navigator. */
+export type Route = {
+  [Name in RouteName]: {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    presentation: Presentation;
+  };
+}[RouteName];
