@@ -1,0 +1,21 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, useContext } from 'react';
+
+import type { Services } from './types';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesProvider ancestor');
+  }
+  return services;
+}
