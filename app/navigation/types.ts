@@ -39,10 +39,11 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
 
 /**
  * Where the navigator mounts a screen: at the root of a tab, in the current
- * tab's stack, above the tabs, or in the stack shown while signed out.
+ * tab's stack, above the tabs, in the stack shown while signed out, or alone
+ * while the signed-in user has no display name.
  */
 export type Presentation =
-  'tab' | 'push' | 'modal' | 'fullScreen' | 'signedOut';
+  'tab' | 'push' | 'modal' | 'fullScreen' | 'signedOut' | 'nameRequired';
 
 /** One screen that a feature contributes to the navigator. */
 export type Route = {
@@ -52,3 +53,16 @@ export type Route = {
     presentation: Presentation;
   };
 }[RouteName];
+
+/** A route name with the parameters that it takes. */
+export type Destination = {
+  [Name in RouteName]: { name: Name; params: RouteParams[Name] };
+}[RouteName];
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the route types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
+    interface RootParamList extends RouteParams {}
+  }
+}
