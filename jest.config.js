@@ -2,32 +2,54 @@ const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@exodus',
   '@gorhom',
-  '@shopify',
   '@reduxjs',
+  '@shopify',
   'immer',
+  'jschardet',
   'react-redux',
   'uuid',
 ];
 
-const transformIgnorePatterns = [
-  `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
-];
+const sharedOptions = {
+  roots: ['<rootDir>/app', '<rootDir>/data', '<rootDir>/dev'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
+function createScreenProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['**/*.test.tsx'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/dev/testing/jest/libraryMocks.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/configureQueries.js'],
+    moduleNameMapper: {
+      '\\.ttf$': '<rootDir>/dev/testing/jest/fontStub.js',
+    },
+  };
+}
 
 module.exports = {
+  // The first screen test of a run also transforms React Native.
+  testTimeout: 120_000,
   projects: [
     {
+      ...sharedOptions,
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{app,data,dev}/**/*.test.ts'],
-      transformIgnorePatterns,
+      testMatch: ['**/*.test.ts'],
     },
-    {
-      displayName: 'ios',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      testMatch: ['<rootDir>/{app,dev}/**/*.test.tsx'],
-      transformIgnorePatterns,
-    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
   ],
 };

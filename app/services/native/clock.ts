@@ -1,0 +1,9 @@
+import type { Clock } from '../types';
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  setTimeout(callback, delayMs) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};

@@ -1,0 +1,7 @@
+export { createManualClock, type ManualClock } from './manualClock';
+export {
+  createFakeServices,
+  createFakeServicesWith,
+  type FakeServiceOptions,
+  type FakeServices,
+} from './services';
