@@ -1,0 +1,2 @@
+export * from './Bar';
+export * from './BarButton';

@@ -1,0 +1,3 @@
+export * from './Button';
+export * from './ButtonStack';
+export * from './IconButton';

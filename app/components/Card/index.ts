@@ -1,0 +1,3 @@
+export * from './Card';
+export * from './CardCell';
+export * from './cardErrors';

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import { OptionRow, Row } from '../Row';
+import { Sheet } from '../Sheet';
+
+export interface MenuAction {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Destructive actions are listed last, in a card of their own. */
+  isDestructive?: boolean;
+  /** When defined, the action is a radio button. */
+  isSelected?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export interface MenuOptions {
+  title: string;
+  subtitle?: string;
+  /** `false` entries are skipped, so that `canEdit && {…}` can be listed. */
+  actions: readonly (MenuAction | false)[];
+}
+
+export function ActionMenu({
+  title,
+  subtitle,
+  actions,
+  onClose,
+}: MenuOptions & { onClose: () => void }): ReactNode {
+  const listedActions = actions.filter(action => action !== false);
+  const groups = [
+    listedActions.filter(action => !action.isDestructive),
+    listedActions.filter(action => action.isDestructive),
+  ].filter(group => group.length > 0);
+
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+      {groups.map((group, groupIndex) => (
+        <Card key={groupIndex} style={{ marginBottom: 16 }}>
+          {group.map((action, index) => (
+            <MenuRow key={index} action={action} onClose={onClose} />
+          ))}
+        </Card>
+      ))}
+    </Sheet>
+  );
+}
+
+function MenuRow({
+  action,
+  onClose,
+}: {
+  action: MenuAction;
+  onClose: () => void;
+}): ReactNode {
+  const { title, subtitle, icon, isDestructive, isSelected, disabled } = action;
+  const rowProps = {
+    title,
+    subtitle,
+    disabled,
+    titleColor: isDestructive ? ('destructive' as const) : undefined,
+    leading: icon && (
+      <Icon name={icon} color={isDestructive ? 'destructive' : 'accent'} />
+    ),
+    onPress: () => {
+      onClose();
+      action.onPress();
+    },
+  };
+  return isSelected === undefined ? (
+    <Row {...rowProps} />
+  ) : (
+    <OptionRow {...rowProps} isSelected={isSelected} />
+  );
+}

@@ -1,0 +1,2 @@
+export * from './EditorScreen';
+export * from './useEditor';

@@ -1,0 +1,43 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+/** Renders nothing without a `message`. */
+export function InlineError({ message }: { message?: string }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={16} color="destructive" />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="caption"
+        color="destructive"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 5,
+    marginTop: 8,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,165 @@
+import { type ReactNode, useState } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomInset } from '@app/hooks/useBottomInset';
+import { createStylesHook, metrics } from '@app/theme';
+
+import { BackButton, Bar } from '../Bar';
+import { Text } from '../Text';
+import { useBackTarget } from './useBackTarget';
+
+export interface ScreenOptions {
+  title: string;
+  /**
+   * `large` starts above the content and collapses into the bar (Android keeps it in the bar).
+   * `inline` is always in the bar. `onScroll` appears there once the content has scrolled.
+   */
+  titleMode?: 'large' | 'inline' | 'onScroll';
+  /** Defaults to the previous screen's title. */
+  backTitle?: string;
+  /** Replaces the Back button; `null` removes it. */
+  leading?: ReactNode;
+  /** Buttons on the right of the bar. */
+  actions?: ReactNode;
+  /** Stays under the bar while the content scrolls. */
+  pinnedHeader?: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  /** True for a route with the `modal` presentation, which on iOS starts below the status bar. */
+  isModal?: boolean;
+  /** Content is centred beyond this width. `Infinity` fills the screen. */
+  maxWidth?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What the frame's scrolling child needs from it. */
+export interface ScrollBinding {
+  /** Goes first in the scrolling content. */
+  largeTitle: ReactNode;
+  contentContainerStyle: { paddingHorizontal: number; paddingBottom: number };
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+export interface ScreenFrameProps extends ScreenOptions {
+  children: (binding: ScrollBinding) => ReactNode;
+}
+
+const COLLAPSE_OFFSET = 36;
+const MODAL_TOP_PADDING = 6;
+
+/** The bar, safe areas and centring of a screen. `Screen` and `ListScreen` add the usual scroll views. */
+export function ScreenFrame({
+  title,
+  titleMode = 'inline',
+  backTitle,
+  leading,
+  actions,
+  pinnedHeader,
+  footer,
+  isModal = false,
+  maxWidth = metrics.contentMaxWidth,
+  style,
+  children,
+}: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const backTarget = useBackTarget(title);
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const gutter = Math.max(
+    ((measuredWidth || windowWidth) - maxWidth) / 2,
+    insets.left,
+    insets.right,
+  );
+  const gutterStyle = { paddingHorizontal: gutter };
+  const isMaterial = Platform.OS === 'android';
+  const hasLargeTitle = titleMode === 'large' && !isMaterial;
+  const isTitleInContent = hasLargeTitle || titleMode === 'onScroll';
+  const paddingTop =
+    isModal && Platform.OS === 'ios' ? MODAL_TOP_PADDING : insets.top;
+  const backButton = backTarget && (
+    <BackButton
+      title={backTitle ?? backTarget.title}
+      onPress={backTarget.goBack}
+    />
+  );
+
+  return (
+    <View
+      style={[styles.screen, style]}
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+    >
+      <View
+        style={[
+          styles.header,
+          isScrolled && styles.scrolledHeader,
+          gutterStyle,
+          { paddingTop },
+        ]}
+      >
+        <Bar
+          title={isTitleInContent && !isScrolled ? undefined : title}
+          leading={leading === undefined ? backButton : leading}
+          actions={actions}
+        />
+        {pinnedHeader}
+      </View>
+      <View style={styles.content}>
+        {children({
+          largeTitle: hasLargeTitle ? (
+            <Text
+              role="heading"
+              variant="largeTitle"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.5}
+              style={styles.largeTitle}
+            >
+              {title}
+            </Text>
+          ) : (
+            <View style={styles.topSpacer} />
+          ),
+          contentContainerStyle: {
+            ...gutterStyle,
+            paddingBottom: metrics.margin + (footer ? 0 : bottomInset),
+          },
+          onScroll: event =>
+            setIsScrolled(
+              event.nativeEvent.contentOffset.y >
+                (isTitleInContent ? COLLAPSE_OFFSET : 0),
+            ),
+        })}
+      </View>
+      {footer ? (
+        <View style={[gutterStyle, { paddingBottom: bottomInset }]}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: 'transparent',
+  },
+  scrolledHeader: { borderBottomColor: colors.separator },
+  content: { flex: 1 },
+  largeTitle: { marginHorizontal: metrics.margin, marginBottom: 10 },
+  topSpacer: { height: 6 },
+}));

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { typography, useTheme } from '@app/theme';
+
+export type TextColor =
+  | 'text'
+  | 'secondaryText'
+  | 'accent'
+  | 'onAccent'
+  | 'destructive'
+  | 'warning'
+  | 'success';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: TextColor;
+  weight?: TextStyle['fontWeight'];
+  align?: TextStyle['textAlign'];
+  /** Gives every digit the same width, so that numbers line up in a column. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight !== undefined && { fontWeight: weight },
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});
