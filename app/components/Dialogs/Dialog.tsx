@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { useServices } from '@app/services';
 import { createStylesHook } from '@app/theme';
 
 import { Button, type ButtonProps } from '../Button';
@@ -27,6 +28,15 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+  const { haptics } = useServices();
+
+  function handleConfirm(): void {
+    if (confirmButton.variant === 'destructive') {
+      haptics.playEffect('warning');
+    }
+    confirmButton.onPress();
+  }
+
   return (
     <Overlay label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -56,7 +66,11 @@ export function Dialog({
                 onPress={onCancel}
                 style={styles.button}
               />
-              <Button {...confirmButton} style={styles.button} />
+              <Button
+                {...confirmButton}
+                onPress={handleConfirm}
+                style={styles.button}
+              />
             </View>
           </View>
         </ScrollView>

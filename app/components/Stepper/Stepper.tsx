@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useServices } from '@app/services';
 import { createStylesHook, metrics } from '@app/theme';
 
 import { IconButton } from '../Button';
@@ -26,6 +27,13 @@ export function Stepper({
   onStep,
 }: StepperProps): ReactNode {
   const styles = useStyles();
+  const { haptics } = useServices();
+
+  function stepBy(delta: 1 | -1): void {
+    haptics.playEffect('selection');
+    onStep(delta);
+  }
+
   return (
     <View style={styles.stepper}>
       <View style={styles.background} />
@@ -34,7 +42,7 @@ export function Stepper({
         size={18}
         label={`Decrease ${label}`}
         disabled={value <= minimum}
-        onPress={() => onStep(-1)}
+        onPress={() => stepBy(-1)}
       />
       <Text
         aria-live="polite"
@@ -52,7 +60,7 @@ export function Stepper({
         size={18}
         label={`Increase ${label}`}
         disabled={value >= maximum}
-        onPress={() => onStep(1)}
+        onPress={() => stepBy(1)}
       />
     </View>
   );
