@@ -74,9 +74,8 @@ func (s *Store) Close() error {
 
 // WriteImage stores both files of img. They are durable when it returns.
 func (s *Store) WriteImage(ctx context.Context, fileID uuid.UUID, img Image) error {
-	options := &blob.WriterOptions{ContentType: ContentType}
 	for size, data := range map[Size][]byte{SizeFull: img.Photo, SizeThumbnail: img.Thumbnail} {
-		if err := s.bucket.WriteAll(ctx, buildKey(fileID, size), data, options); err != nil {
+		if err := s.writeFile(ctx, buildKey(fileID, size), data); err != nil {
 			return fmt.Errorf("%w: write file %s: %w", ErrStorageUnavailable, fileID, err)
 		}
 	}
@@ -115,6 +114,22 @@ func (s *Store) DeleteFiles(ctx context.Context, fileID uuid.UUID) error {
 			return fmt.Errorf("delete file %q: %w", object.Key, err)
 		}
 	}
+}
+
+// writeFile aborts after a failed write. Bucket.WriteAll would keep the partial file.
+func (s *Store) writeFile(ctx context.Context, key string, data []byte) error {
+	ctx, abort := context.WithCancel(ctx)
+	defer abort()
+	writer, err := s.bucket.NewWriter(ctx, key, &blob.WriterOptions{ContentType: ContentType})
+	if err != nil {
+		return err
+	}
+	if _, err := writer.Write(data); err != nil {
+		abort()
+		_ = writer.Close() // Close discards the file and reports only the abort.
+		return err
+	}
+	return writer.Close()
 }
 
 // syncFiles flushes the files and their directory entries, which fileblob does not do.
