@@ -27,8 +27,14 @@ export function buildLink(target: LinkTarget): string {
 export function parseLink(url: string): LinkTarget | null {
   const [, collectionId, containerId, itemId] =
     LINK_PATTERN.exec(url.trim().toLowerCase()) ?? [];
-  if (!collectionId) return null;
-  if (containerId) return { type: 'container', collectionId, containerId };
-  if (itemId) return { type: 'item', collectionId, itemId };
+  if (!collectionId) {
+    return null;
+  }
+  if (containerId) {
+    return { type: 'container', collectionId, containerId };
+  }
+  if (itemId) {
+    return { type: 'item', collectionId, itemId };
+  }
   return { type: 'collection', collectionId };
 }

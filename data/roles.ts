@@ -12,5 +12,5 @@ export function hasRole(
   role: Role | null | undefined,
   minimumRole: Role,
 ): boolean {
-  return role != null && ROLE_RANKS[role] >= ROLE_RANKS[minimumRole];
+  return (role ? ROLE_RANKS[role] : 0) >= ROLE_RANKS[minimumRole];
 }

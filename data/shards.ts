@@ -14,7 +14,7 @@ type HasShards = Pick<CollectionContent, 'itemShards'>;
 
 /** The last digits of a UUID are random, so they serve as its hash. Stored data depends on this function. */
 export function getShardIndex(itemId: string, shardCount: number): number {
-  return (parseInt(itemId.slice(-6), 16) || 0) % shardCount;
+  return Math.abs(parseInt(itemId.slice(-6), 16) || 0) % shardCount;
 }
 
 export function createShards(
