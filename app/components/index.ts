@@ -17,6 +17,7 @@ export * from './IconTile';
 export * from './InlineError';
 export * from './InputRow';
 export * from './Overlay';
+export * from './PickerRow';
 export * from './ProgressBar';
 export * from './RoleBadge';
 export * from './Row';

@@ -1,11 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '@app/services';
+import { createStylesHook, metrics } from '@app/theme';
 import { formatDate, parseDate } from '@data/dates';
 
 import { IconButton } from '../Button';
 import { InputRow, type InputRowProps } from '../InputRow';
+import { Text } from '../Text';
+import type { TextInputHandle } from '../TextInput';
+import { Touchable } from '../Touchable';
 
 export interface DateRowProps extends Omit<
   InputRowProps,
@@ -16,47 +20,90 @@ export interface DateRowProps extends Omit<
   onChangeText: (text: string) => void;
 }
 
-/** A date that can be typed or picked. Typing reaches the years that a platform's calendar cannot. */
+const HIT_SLOP = { top: 6, bottom: 6 };
+
+/** A date that can be picked or typed. Typing reaches the years that a platform's calendar cannot. */
 export function DateRow({
   value,
+  ref,
+  onFocus,
   onBlur,
   ...rowProps
 }: DateRowProps): ReactNode {
+  const styles = useStyles();
   const { DatePicker, locale } = useServices();
+  const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(
+    ref,
+    () => inputRef.current,
+    [],
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // While the user types, their text is shown unchanged; otherwise a valid date is spelled out.
-  const [isTyping, setIsTyping] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const date = parseDate(value, locale);
+  const isInvalid = date === null && value.trim() !== '';
+  const showsText = isFocused || isInvalid;
+  const dateText = date === null ? 'Choose a date' : formatDate(date);
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(isOpen => !isOpen);
+  }
+
+  const accessory = showsText ? (
+    <IconButton
+      icon="calendar-month-outline"
+      label={`${rowProps.label}, ${dateText}`}
+      size={22}
+      onPress={togglePicker}
+    />
+  ) : (
+    <>
+      <IconButton
+        icon="keyboard-outline"
+        label={`Type ${rowProps.label}`}
+        color="secondaryText"
+        size={20}
+        onPress={() => inputRef.current?.focus()}
+      />
+      <Touchable
+        aria-label={`${rowProps.label}, ${dateText}`}
+        hitSlop={HIT_SLOP}
+        onPress={togglePicker}
+        style={styles.dateButton}
+      >
+        <Text
+          variant="form"
+          color={date === null ? 'accent' : 'text'}
+          align="center"
+        >
+          {dateText}
+        </Text>
+      </Touchable>
+    </>
+  );
 
   return (
     <>
       <InputRow
-        placeholder="Choose a date"
         autoCapitalize="none"
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         {...rowProps}
+        ref={inputRef}
         layout="inline"
-        value={date === null || isTyping ? value : formatDate(date)}
-        onChangeText={text => {
-          setIsTyping(true);
-          rowProps.onChangeText(text);
+        placeholder={showsText ? 'YYYY-MM-DD' : undefined}
+        value={showsText ? value : ''}
+        accessory={accessory}
+        onFocus={event => {
+          setIsFocused(true);
+          setIsPickerOpen(false);
+          onFocus?.(event);
         }}
         onBlur={event => {
-          setIsTyping(false);
+          setIsFocused(false);
           onBlur?.(event);
         }}
-        accessory={
-          <IconButton
-            icon="calendar-month-outline"
-            label={`Choose ${rowProps.label} from a calendar`}
-            size={22}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsPickerOpen(isOpen => !isOpen);
-            }}
-          />
-        }
       />
       {isPickerOpen && (
         <DatePicker
@@ -68,3 +115,15 @@ export function DateRow({
     </>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  dateButton: {
+    maxWidth: '50%',
+    marginRight: 6,
+    marginVertical: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: metrics.tileRadius,
+    backgroundColor: colors.fill,
+  },
+}));

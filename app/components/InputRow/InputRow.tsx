@@ -75,7 +75,12 @@ const styles = StyleSheet.create({
   rowWithAccessory: { paddingRight: 6, gap: 0 },
   stacked: { flex: 1, gap: 2, paddingTop: 8, paddingBottom: 9 },
   stackedInput: { minHeight: 23, paddingTop: 0, textAlignVertical: 'top' },
-  inline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  inlineLabel: { maxWidth: '60%', paddingVertical: 8 },
-  inlineInput: { flex: 1, minHeight: metrics.touchTarget, textAlign: 'right' },
+  inline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  inlineLabel: { flexShrink: 1, paddingVertical: 8 },
+  inlineInput: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minHeight: metrics.touchTarget,
+    textAlign: 'right',
+  },
 });
