@@ -1,0 +1,83 @@
+import { listFields } from '@data/fields';
+import type { CollectionContent, Field, FieldValue, Item } from '@data/model';
+import { getPath } from '@data/tree';
+
+import { normalizeCellText } from '../cells';
+import { forEachInChunks, scaleCheckpoint } from '../chunks';
+import {
+  convertHeaderToLabel,
+  EXPORT_HEADERS,
+  formatTypedHeader,
+  parseTypedHeader,
+} from '../headers';
+import type { Checkpoint } from '../types';
+import { inferFieldType } from '../values/inference';
+import { formatPath, formatTags } from '../values/lists';
+
+export interface ExportRows {
+  headers: string[];
+  /** The indexes of the columns that hold calendar dates. */
+  dateColumnIndexes: Set<number>;
+  /** An empty cell is `''`. */
+  rows: FieldValue[][];
+}
+
+const { name, description, container, tags, id } = EXPORT_HEADERS;
+const LEADING_HEADERS = [name, description, container, tags];
+
+/** Returns the label, with the type added where the label and values alone would be misread. */
+function getFieldHeader(
+  field: Field,
+  fields: readonly Field[],
+  items: readonly Item[],
+): string {
+  const { label, type } = field;
+  const cells = items
+    .map(item => item.values[field.id] ?? '')
+    .map(value =>
+      typeof value === 'string' ? normalizeCellText(value) : value,
+    )
+    .filter(cell => cell !== '');
+  const isMisread =
+    Object.values(EXPORT_HEADERS).includes(label) ||
+    fields.some(other => other !== field && other.label === label) ||
+    parseTypedHeader(label) !== null ||
+    convertHeaderToLabel(label) !== label ||
+    inferFieldType(label, Array.from(new Set(cells))) !== type;
+  return isMisread ? formatTypedHeader(label, type) : label;
+}
+
+export async function buildExportRows(
+  content: CollectionContent,
+  items: readonly Item[],
+  checkpoint: Checkpoint,
+): Promise<ExportRows> {
+  const fields = listFields(content.fields);
+  const fieldHeaders: string[] = [];
+  const dateColumnIndexes = new Set<number>();
+  for (const [index, field] of fields.entries()) {
+    await checkpoint(index / fields.length / 2);
+    fieldHeaders.push(getFieldHeader(field, fields, items));
+    if (field.type === 'date') {
+      dateColumnIndexes.add(LEADING_HEADERS.length + index);
+    }
+  }
+
+  const rows: FieldValue[][] = [];
+  await forEachInChunks(items, scaleCheckpoint(checkpoint, 0.5, 1), item => {
+    const path = getPath(content.containers, item.containerId);
+    rows.push([
+      item.name,
+      item.description,
+      formatPath(path.map(ancestor => ancestor.name)),
+      formatTags(item.tags),
+      ...fields.map(field => item.values[field.id] ?? ''),
+      item.id,
+    ]);
+  });
+  return {
+    headers: [...LEADING_HEADERS, ...fieldHeaders, id],
+    dateColumnIndexes,
+    rows,
+  };
+}

@@ -1,0 +1,32 @@
+export type FileFormat = 'csv' | 'xlsx';
+
+/** Text that the file marks as text, such as `="0140"`. Inference keeps it as text. */
+export interface LiteralText {
+  literal: string;
+}
+
+/** A number cell occurs only in XLSX. An empty cell is `''`. */
+export type Cell = string | number | LiteralText;
+
+export interface SheetRow {
+  /** One-based, as a spreadsheet application shows it. */
+  rowNumber: number;
+  cells: Cell[];
+  /** A CSV quoting fault: the cells are unreliable, or the last is incomplete. */
+  fault?: 'malformedQuotes' | 'truncated';
+}
+
+export interface Sheet {
+  /** Empty for delimited text. */
+  name: string;
+  /** `null` for XLSX. */
+  delimiter: string | null;
+  /** The rows that have at least one non-blank cell. */
+  rows: SheetRow[];
+}
+
+/**
+ * Called between chunks of a long task with the completed fraction, from 0 to
+ * 1. It can yield to the event loop, and reject to cancel the task.
+ */
+export type Checkpoint = (fraction: number) => Promise<void>;

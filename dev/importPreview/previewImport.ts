@@ -1,0 +1,86 @@
+import { createBlankCollection } from '@data/defaults';
+import { generateId } from '@data/ids';
+import type { Field, FieldValue } from '@data/model';
+import { createEmptyContent } from '@data/shards';
+import { readSheets } from '@data/spreadsheet/files/readSheets';
+import { buildTable } from '@data/spreadsheet/import/buildTable';
+import { proposeCollectionName } from '@data/spreadsheet/import/collectionName';
+import { findHeaderRowNumber } from '@data/spreadsheet/import/findHeaderRow';
+import { planImport } from '@data/spreadsheet/import/planImport';
+import { proposeMapping } from '@data/spreadsheet/import/proposeMapping';
+import type { RowIssue } from '@data/spreadsheet/import/types';
+import { getPath } from '@data/tree';
+
+interface PreviewItem {
+  name: string;
+  description: string;
+  containerPath: string[];
+  /** Keyed by field label. */
+  values: Record<string, FieldValue>;
+  tags: readonly string[];
+}
+
+interface PreviewIssue {
+  row: number;
+  column: string | null;
+  reason: string;
+}
+
+/** A collection in seed format, with what the import screen would list beside it. */
+export interface ImportPreview {
+  name: string;
+  description: string;
+  fields: Omit<Field, 'id' | 'order'>[];
+  items: PreviewItem[];
+  errors: PreviewIssue[];
+  warnings: PreviewIssue[];
+  questions: { column: string; example: string; options: string[] }[];
+}
+
+function formatIssue({
+  rowNumber,
+  columnLabel,
+  reason,
+}: RowIssue): PreviewIssue {
+  return { row: rowNumber, column: columnLabel, reason };
+}
+
+/** Returns the default proposal for importing a file's first sheet as a new collection. */
+export async function previewImport(
+  bytes: Uint8Array,
+  fileName: string,
+): Promise<ImportPreview> {
+  const [sheet] = await readSheets(bytes);
+  const table = await buildTable(sheet, findHeaderRowNumber(sheet));
+  const content = createEmptyContent(createBlankCollection(generateId()));
+  const plan = await planImport(table, proposeMapping(table, content), content);
+  const containers = Object.fromEntries(
+    plan.newContainers.map(container => [container.id, container]),
+  );
+  return {
+    name: proposeCollectionName(fileName),
+    description: '',
+    fields: plan.newFields.map(({ id, order, ...field }) => field),
+    items: plan.items.map(item => ({
+      name: item.name,
+      description: item.description,
+      containerPath: getPath(containers, item.containerId).map(
+        ({ name }) => name,
+      ),
+      values: Object.fromEntries(
+        plan.newFields.flatMap(({ id, label }) => {
+          const value = item.values[id];
+          return value === undefined ? [] : [[label, value]];
+        }),
+      ),
+      tags: item.tags,
+    })),
+    errors: plan.errors.map(formatIssue),
+    warnings: plan.warnings.map(formatIssue),
+    questions: plan.questions.map(({ column, example, options }) => ({
+      column: column.label,
+      example,
+      options: options.map(option => option.label),
+    })),
+  };
+}
