@@ -1,0 +1,54 @@
+import type { Credentials } from '@app/api/client';
+import { createApiClient } from '@app/api/client';
+import { SessionManager } from '@app/features/session/SessionManager';
+import type { SyncContext } from '@app/features/sync/context';
+import { LiveUpdates } from '@app/features/sync/loop/LiveUpdates';
+import { SyncLoop } from '@app/features/sync/loop/SyncLoop';
+import { QueueWriter } from '@app/features/sync/queue/QueueWriter';
+import { reportFailure } from '@app/features/sync/reportFailure';
+import type { Services } from '@app/services/types';
+import { StorageEngine } from '@app/storage/StorageEngine';
+
+import { createPersistence } from './persistence';
+import { createStore } from './store';
+
+/** Everything that the app runs outside React. */
+export interface AppRuntime extends SyncContext {
+  session: SessionManager;
+  syncLoop: SyncLoop;
+  /** Loads the stored session and, when a user is signed in, starts syncing. */
+  start(): Promise<void>;
+  /** Stops syncing and finishes the pending writes. */
+  stop(): Promise<void>;
+}
+
+export function createAppRuntime(services: Services): AppRuntime {
+  const credentials: Credentials = { token: null };
+  const client = createApiClient(services.transport, credentials, () => {
+    void session.expireSession();
+  });
+  const engine = new StorageEngine(services.keyValueStorage, error =>
+    reportFailure(services.crashReporter, 'storage', error),
+  );
+  const store = createStore(engine, { client });
+  const persistence = createPersistence(store, engine);
+  const queueWriter = new QueueWriter(store, persistence, services.clock);
+
+  const context = { client, persistence, queueWriter, services, store };
+  const syncLoop = new SyncLoop(context);
+  const session = new SessionManager({
+    ...context,
+    credentials,
+    engine,
+    keychain: services.keychain,
+    tasks: [syncLoop, new LiveUpdates(context, syncLoop, credentials)],
+  });
+
+  return {
+    ...context,
+    session,
+    syncLoop,
+    start: session.restoreSession,
+    stop: session.stop,
+  };
+}
