@@ -19,6 +19,7 @@ export * from './InputRow';
 export * from './Overlay';
 export * from './PickerRow';
 export * from './ProgressBar';
+export * from './ReorderableList';
 export * from './RoleBadge';
 export * from './Row';
 export * from './Screen';

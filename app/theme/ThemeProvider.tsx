@@ -24,3 +24,12 @@ export function ThemeProvider({
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
+
+/** Draws `children` in the dark theme whatever the system's scheme, for controls over a photo or the camera. */
+export function DarkThemeScope({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}

@@ -1,5 +1,5 @@
 export { createStylesHook } from './createStylesHook';
 export { metrics, typography } from './metrics';
 export type { Palette } from './palette';
-export { ThemeProvider, useTheme } from './ThemeProvider';
+export { DarkThemeScope, ThemeProvider, useTheme } from './ThemeProvider';
 export type { Theme } from './themes';

@@ -15,6 +15,8 @@ export interface ChoiceRowProps<Value> {
   subtitle?: string;
   choices: readonly Choice<Value>[];
   value: Value;
+  /** Shown when `value` is not one of `choices`. */
+  placeholder?: string;
   /** Shows the value with a lock in place of the menu. */
   isLocked?: boolean;
   onChange: (value: Value) => void;
@@ -26,11 +28,13 @@ export function ChoiceRow<Value>({
   subtitle,
   choices,
   value,
+  placeholder,
   isLocked = false,
   onChange,
 }: ChoiceRowProps<Value>): ReactNode {
   const { showMenu } = useDialogs();
-  const selectedLabel = choices.find(choice => choice.value === value)?.label;
+  const selectedLabel =
+    choices.find(choice => choice.value === value)?.label ?? placeholder;
 
   function showChoices(): void {
     showMenu({

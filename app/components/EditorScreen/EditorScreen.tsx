@@ -11,6 +11,8 @@ export interface EditorScreenProps {
   title: string;
   editor: Editor;
   saveTitle?: string;
+  /** Stays under the bar while the form scrolls. */
+  pinnedHeader?: ReactNode;
   /** Validates and saves, then calls `editor.close`. A rejection is shown above the form. */
   onSave: () => Promise<unknown>;
   children: ReactNode;
@@ -21,6 +23,7 @@ export function EditorScreen({
   title,
   editor,
   saveTitle = 'Save',
+  pinnedHeader,
   onSave,
   children,
 }: EditorScreenProps): ReactNode {
@@ -39,13 +42,16 @@ export function EditorScreen({
         />
       }
       pinnedHeader={
-        editor.error !== undefined && (
-          <Banner
-            icon="alert-circle"
-            tone="destructive"
-            message={editor.error}
-          />
-        )
+        <>
+          {editor.error !== undefined && (
+            <Banner
+              icon="alert-circle"
+              tone="destructive"
+              message={editor.error}
+            />
+          )}
+          {pinnedHeader}
+        </>
       }
     >
       {children}

@@ -23,9 +23,10 @@ export function Screen({
 }: ScrollScreenProps): ReactNode {
   return (
     <ScreenFrame {...options}>
-      {({ largeTitle, ...scrollProps }) => (
+      {({ largeTitle, contentContainerStyle, onScroll }) => (
         <KeyboardAwareScrollView
-          {...scrollProps}
+          contentContainerStyle={contentContainerStyle}
+          onScroll={onScroll}
           bottomOffset={KEYBOARD_GAP}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"

@@ -48,6 +48,8 @@ export interface ScrollBinding {
   largeTitle: ReactNode;
   contentContainerStyle: { paddingHorizontal: number; paddingBottom: number };
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** For a list that reports its offset in place of scroll events. */
+  onScrollOffsetChange: (offset: number) => void;
 }
 
 export interface ScreenFrameProps extends ScreenOptions {
@@ -97,6 +99,10 @@ export function ScreenFrame({
     />
   );
 
+  function onScrollOffsetChange(offset: number): void {
+    setIsScrolled(offset > (isTitleInContent ? COLLAPSE_OFFSET : 0));
+  }
+
   return (
     <View
       style={[styles.screen, style]}
@@ -137,10 +143,8 @@ export function ScreenFrame({
             paddingBottom: metrics.margin + (footer ? 0 : bottomInset),
           },
           onScroll: event =>
-            setIsScrolled(
-              event.nativeEvent.contentOffset.y >
-                (isTitleInContent ? COLLAPSE_OFFSET : 0),
-            ),
+            onScrollOffsetChange(event.nativeEvent.contentOffset.y),
+          onScrollOffsetChange,
         })}
       </View>
       {footer ? (
