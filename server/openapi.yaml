@@ -582,6 +582,7 @@ components:
           email_taken,
           email_not_verified,
           already_member,
+          already_exists,
           forbidden,
           not_found,
           method_not_allowed,
@@ -1075,28 +1076,34 @@ components:
           id,
           name,
           deletedAt,
+          expiresAt,
           deletedByDisplayName,
-          parentId,
           parentName,
           itemCount,
+          containerCount,
         ]
       properties:
         type: { type: string, enum: [item, container] }
         id: { type: string, format: uuid }
         name: { type: string }
         deletedAt: { type: string, format: date-time }
+        expiresAt:
+          description: The time after which the row is purged.
+          type: string
+          format: date-time
         deletedByDisplayName:
           description: Null after the user deletes their account.
           type: string
           nullable: true
-        parentId:
+        parentName:
           description: The container that held the row; null at the root.
           type: string
-          format: uuid
           nullable: true
-        parentName: { type: string, nullable: true }
         itemCount:
           description: The items that restoring a container brings back; 0 for an item.
+          type: integer
+        containerCount:
+          description: The descendants that restoring a container brings back; 0 for an item.
           type: integer
     TrashPage:
       type: object
@@ -1113,62 +1120,75 @@ components:
       type: object
       required: [key, previousValue, value]
       properties:
-        key: { type: string }
+        key:
+          description: A key of an edit's `changes`.
+          type: string
         previousValue:
-          description: Null when it was empty.
+          description: Null when it was empty, and when the action has several edits.
           nullable: true
         value:
-          description: The new value. For an `increment`, the delta.
+          description: Null when it is now empty.
           nullable: true
-    ActivityEntry:
+    ActivitySubject:
+      description: An edited entity; for a photo, its item.
       type: object
-      required:
-        [
-          id,
-          authorDisplayName,
-          createdAt,
-          operation,
-          entityType,
-          entityId,
-          count,
-          entityNames,
-          changes,
-        ]
+      required: [id, name]
       properties:
-        id:
-          description: The batch ID, or the edit ID of an edit without a batch.
+        id: { type: string, format: uuid }
+        name:
+          description: The name after the edit. Empty once the entity is purged.
           type: string
-          format: uuid
-        authorDisplayName:
-          description: Null after the author deletes their account.
-          type: string
-          nullable: true
-        createdAt: { type: string, format: date-time }
-        operation: { $ref: '#/components/schemas/Operation' }
+    ActivityAction:
+      description: The edits of one batch that have the same entity type and operation.
+      type: object
+      required: [entityType, operation, count, subjects, changes]
+      properties:
         entityType: { $ref: '#/components/schemas/EntityType' }
-        entityId:
-          description: Null unless `count` is 1.
-          type: string
-          format: uuid
-          nullable: true
+        operation: { $ref: '#/components/schemas/Operation' }
         count:
           description: The number of edits.
           type: integer
-        entityNames:
-          description: The names of up to three of the entities.
+        subjects:
+          description: The subjects of the first three edits.
           type: array
-          items: { type: string }
+          items: { $ref: '#/components/schemas/ActivitySubject' }
         changes:
-          description: Empty unless `count` is 1.
+          description: The changes that all the edits share, without those of deleted fields.
           type: array
           items: { $ref: '#/components/schemas/ActivityChange' }
+    ActivityEntry:
+      description: One user action. With `itemId`, one edit.
+      type: object
+      required: [id, authorId, authorDisplayName, createdAt, actions]
+      properties:
+        id:
+          description: The ID of the first edit.
+          type: string
+          format: uuid
+        authorId:
+          description: Null after the author deletes their account.
+          type: string
+          format: uuid
+          nullable: true
+        authorDisplayName: { type: string, nullable: true }
+        createdAt:
+          description: The time at which the server received the first edit.
+          type: string
+          format: date-time
+        actions:
+          type: array
+          items: { $ref: '#/components/schemas/ActivityAction' }
     ActivityPage:
       type: object
-      required: [entries, nextCursor]
+      required: [entries, containerNames, nextCursor]
       properties:
         entries:
           type: array
           items: { $ref: '#/components/schemas/ActivityEntry' }
+        containerNames:
+          description: The names of the containers that the changes name, by ID, unless they are purged.
+          type: object
+          additionalProperties: { type: string }
         nextCursor:
           description: Null on the last page.
           type: string

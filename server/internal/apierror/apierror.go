@@ -36,7 +36,7 @@ func HasCode(err error, code contract.ErrorCode) bool {
 
 // InvalidField returns a 400 that names one field.
 func InvalidField(field, message string) *Error {
-	return invalidFields(map[string]string{field: message})
+	return InvalidFields(map[string]string{field: message})
 }
 
 // CheckFields returns a 400 that names each field with a non-empty message, or nil if there is none.
@@ -45,13 +45,19 @@ func CheckFields(messages map[string]string) error {
 	if len(messages) == 0 {
 		return nil
 	}
-	return invalidFields(messages)
+	return InvalidFields(messages)
 }
 
-func invalidFields(fieldErrors map[string]string) *Error {
+// InvalidFields returns a 400 that names each key of fieldErrors.
+func InvalidFields(fieldErrors map[string]string) *Error {
 	err := BadRequest("Some fields are not valid.")
 	err.FieldErrors = fieldErrors
 	return err
+}
+
+// InvalidCursor returns the 400 for a cursor that no page supplied.
+func InvalidCursor() *Error {
+	return InvalidField("cursor", "Use the nextCursor of the previous page.")
 }
 
 // BadRequest returns a 400 that names no field.

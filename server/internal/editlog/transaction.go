@@ -1,0 +1,137 @@
+package editlog
+
+import (
+	"cmp"
+	"errors"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"stowbook.app/server/internal/apierror"
+	"stowbook.app/server/internal/catalog"
+	"stowbook.app/server/internal/collection"
+	"stowbook.app/server/internal/edit"
+	"stowbook.app/server/internal/merge"
+)
+
+// transaction applies one author's edits to one locked collection.
+type transaction struct {
+	tx       *gorm.DB
+	locked   *collection.Row
+	authorID uuid.UUID
+	access   collection.Access
+	now      time.Time
+	// records holds the stored records of the submitted IDs, and newRecords.
+	records    map[uuid.UUID]*Record
+	newRecords []*Record
+	// ledBatchIDs holds the batches that have a record with LeadsBatch in newRecords.
+	ledBatchIDs map[uuid.UUID]bool
+}
+
+// applySubmissions sets the result of each submission. It reads the log and the role after the
+// lock is held, so it sees every earlier copy of an edit and every earlier change of role.
+func applySubmissions(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, submissions []*submission) (err error) {
+	t := transaction{tx: tx, locked: locked, authorID: authorID, now: time.Now(), ledBatchIDs: map[uuid.UUID]bool{}}
+	editIDs := make([]uuid.UUID, len(submissions))
+	for index, submitted := range submissions {
+		editIDs[index] = submitted.ID
+	}
+	if t.records, err = loadRecords(tx, locked.ID, editIDs); err != nil {
+		return err
+	}
+	if t.access, err = collection.GetAccess(tx, locked.ID, authorID); err != nil {
+		return err
+	}
+	for _, sequence := range splitAtCascades(t.selectMergeable(submissions)) {
+		if err := t.mergeSequence(sequence); err != nil {
+			return err
+		}
+	}
+	for _, submitted := range submissions {
+		if record := t.records[submitted.ID]; record != nil && record.AuthorID.UUID == authorID {
+			submitted.result = record.Result
+		}
+	}
+	return insertRows(tx, t.newRecords)
+}
+
+// selectMergeable returns the new edits that are valid and permitted. It rejects the other new
+// edits, and adds a record for each new edit of a current or former member.
+func (t *transaction) selectMergeable(submissions []*submission) []edit.Edit {
+	var mergeable []edit.Edit
+	wasEverMember := t.access.Role != collection.NoRole || t.access.IsFormerMember
+	for _, submitted := range submissions {
+		rejection, _ := errors.AsType[*apierror.Error](t.access.Require(submitted.GetRequiredRole()))
+		if t.records[submitted.ID] != nil || !wasEverMember {
+			// The record's result replaces this one when the record has the same author.
+			submitted.result = newRejectedResult(submitted.RawID, cmp.Or(rejection, merge.ErrAlreadyExists))
+			continue
+		}
+		record := t.addRecord(submitted.ID)
+		if rejection = cmp.Or(rejection, submitted.invalidity); rejection != nil {
+			record.Result = newRejectedResult(submitted.RawID, rejection)
+			continue
+		}
+		mergeable = append(mergeable, submitted.Edit)
+	}
+	return mergeable
+}
+
+func (t *transaction) addRecord(editID uuid.UUID) *Record {
+	record := &Record{CollectionID: t.locked.ID, ID: editID, AuthorID: catalog.Reference(t.authorID), CreatedAt: t.now}
+	t.records[editID] = record
+	t.newRecords = append(t.newRecords, record)
+	return record
+}
+
+// splitAtCascades puts each edit that can cascade in a sequence of its own. The rows that it
+// reaches are found in the database, so every earlier edit must be written first.
+func splitAtCascades(edits []edit.Edit) [][]edit.Edit {
+	var sequences [][]edit.Edit
+	for len(edits) > 0 {
+		length := slices.IndexFunc(edits, edit.Edit.CanCascade)
+		if length < 0 {
+			length = len(edits)
+		}
+		length = max(length, 1)
+		sequences = append(sequences, edits[:length])
+		edits = edits[length:]
+	}
+	return sequences
+}
+
+// mergeSequence loads the rows that edits touch, merges in memory and writes in batches.
+func (t *transaction) mergeSequence(edits []edit.Edit) error {
+	initialVersion := t.locked.Version
+	state := merge.NewState(t.locked, t.authorID, t.now)
+	if err := loadState(t.tx, state, edits); err != nil {
+		return err
+	}
+	for _, e := range edits {
+		record := t.records[e.ID]
+		outcome, rejection := state.Apply(e)
+		if rejection != nil {
+			record.Result = newRejectedResult(e.RawID, rejection)
+			continue
+		}
+		record.Result = newAppliedResult(e.RawID, t.locked.Version, outcome)
+		if outcome.IsVisible {
+			t.addActivity(record, e, outcome)
+		}
+	}
+	return saveState(t.tx, state, initialVersion)
+}
+
+func (t *transaction) addActivity(record *Record, e edit.Edit, outcome merge.Outcome) {
+	record.BatchID = catalog.Reference(e.BatchID)
+	record.LeadsBatch = !t.ledBatchIDs[e.BatchID]
+	record.Version = t.locked.Version
+	record.EntityType = e.EntityType
+	record.Operation = e.Operation
+	record.SubjectID = catalog.Reference(outcome.SubjectID)
+	record.SubjectName = outcome.SubjectName
+	record.Differences = outcome.Differences
+	t.ledBatchIDs[e.BatchID] = true
+}
