@@ -46,6 +46,7 @@ export class SessionManager {
     this.runExclusive(async () => {
       if (!this.isLoaded) {
         await this.loadStoredSession();
+        this.refreshUser();
       }
     });
 
@@ -144,8 +145,9 @@ export class SessionManager {
     const { credentials, engine, keychain, persistence } = this.dependencies;
     await persistence.ready;
     await this.closeSession();
+    let user: User | null = null;
     try {
-      const user = await engine.readSessionUser();
+      user = await engine.readSessionUser();
       if (!user) {
         this.resetStore({ status: 'signedOut', user: null });
         return;
@@ -157,10 +159,22 @@ export class SessionManager {
       this.resetStore({ status, user }, userData);
     } catch (error) {
       this.reportStorageFailure(error);
-      this.resetStore({ status: 'storageError', user: null });
+      this.resetStore({ status: 'storageError', user });
     }
     if (credentials.token !== null) {
       this.startTasks();
+    }
+  }
+
+  private refreshUser(): void {
+    const { client, credentials } = this.dependencies;
+    if (credentials.token !== null) {
+      client.get<User>('/account').then(
+        ({ data }) => this.updateUser(data),
+        () => {
+          // The stored user stays in use until the next start.
+        },
+      );
     }
   }
 

@@ -9,11 +9,14 @@ import { collectionRemoved } from './actions';
 export interface ViewPreferences {
   sort: ItemSort;
   layout: 'list' | 'grid';
+  /** The readers for whom this user has dismissed the offer to let them edit. */
+  reviewedMemberIds: string[];
 }
 
 export const DEFAULT_VIEW_PREFERENCES: ViewPreferences = {
   sort: DEFAULT_SORT,
   layout: 'list',
+  reviewedMemberIds: [],
 };
 
 /** Keyed by collection ID. */

@@ -1,0 +1,5 @@
+export { OfflineBanner } from './OfflineBanner';
+export { PullProgress } from './PullProgress';
+export { StorageErrorScreen } from './StorageErrorScreen';
+export { SyncBadge, SyncIcon } from './SyncBadge';
+export { SyncSnackbar } from './SyncSnackbar';
