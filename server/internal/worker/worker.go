@@ -10,6 +10,8 @@ import (
 
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+
+	"stowbook.app/server/internal/telemetry"
 )
 
 const (
@@ -32,16 +34,18 @@ type Worker struct {
 	redisOptions redis.Options
 	client       *asynq.Client
 	queue        string
+	metrics *telemetry.Metrics
 	logger       *slog.Logger
 }
 
 // New returns a Worker whose queue is named namespace. Trigger uses requestClient, which must fail
 // fast; Run uses its own client, built from redisOptions.
-func New(redisOptions redis.Options, requestClient *redis.Client, namespace string, logger *slog.Logger) *Worker {
+func New(redisOptions redis.Options, requestClient *redis.Client, namespace string, metrics *telemetry.Metrics, logger *slog.Logger) *Worker {
 	return &Worker{
 		redisOptions: redisOptions,
 		client:       asynq.NewClientFromRedisClient(requestClient),
 		queue:        namespace,
+		metrics: metrics,
 		logger:       logger,
 	}
 }
@@ -103,7 +107,9 @@ func (w *Worker) newTask(jobName string) *asynq.Task {
 // asynq would keep each failed task for 90 days.
 func (w *Worker) newHandler(job Job) asynq.HandlerFunc {
 	return func(ctx context.Context, _ *asynq.Task) error {
-		if err := job.Run(ctx); err != nil && !errors.Is(ctx.Err(), context.Canceled) {
+		err := job.Run(ctx)
+		w.metrics.ObserveJobRun(job.Name, err)
+		if err != nil && !errors.Is(ctx.Err(), context.Canceled) {
 			w.logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 		}
 		return nil
