@@ -585,7 +585,7 @@ components:
           already_exists,
           forbidden,
           not_found,
-          method_not_allowed,
+          unknown_route,
           container_cycle,
           rate_limited,
           limit_exceeded,

@@ -34,7 +34,7 @@ type Worker struct {
 	redisOptions redis.Options
 	client       *asynq.Client
 	queue        string
-	metrics *telemetry.Metrics
+	metrics      *telemetry.Metrics
 	logger       *slog.Logger
 }
 
@@ -45,7 +45,7 @@ func New(redisOptions redis.Options, requestClient *redis.Client, namespace stri
 		redisOptions: redisOptions,
 		client:       asynq.NewClientFromRedisClient(requestClient),
 		queue:        namespace,
-		metrics: metrics,
+		metrics:      metrics,
 		logger:       logger,
 	}
 }
