@@ -1,4 +1,8 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { AccountParams } from '@app/features/account/routes';
@@ -36,6 +40,11 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
   RouteParams,
   Name
 >;
+
+/** For `useNavigation` in a component that needs `push`, `pop` or `popTo`. */
+export type StackNavigation = NativeStackNavigationProp<RouteParams>;
+
+export type RootNavigationRef = NavigationContainerRefWithCurrent<RouteParams>;
 
 /**
  * Where the navigator mounts a screen: at the root of a tab, in the current
