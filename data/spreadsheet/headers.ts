@@ -65,6 +65,8 @@ const KNOWN_HEADERS = new Set(
 const IDENTIFIER_WORD =
   /\b(?:ids?|isbns?\d*|issn|ean\d*|upc|gtin|asin|sku|barcode|serial|lccn|oclc|dewey|zip|postcode|phone|code|ref|reference|version|catalog(?:ue)?|accession)\b|\b(?:number|no|nr|num)\W*$|\w\s?#|nummer$|(?:object|coll|publisher|image)id$/;
 const MEASURE_WORD = /\b(?:date|year|price|value|cost|count)\b/;
+const DATE_WORD =
+  /\b(?:date|datum|fecha|purchased|acquired|added|expires|expiry|use by|best before)\b/;
 const YEAR_WORD = /year|jahr|annee|\bano\b|date|released|published|vintage/;
 const PRIVATE_WORD = /private/;
 const HOMEBOX_PREFIX = /^HB\.(field\.)?/;
@@ -93,6 +95,10 @@ export function isKnownHeader(header: string): boolean {
 export function isIdentifierHeader(header: string): boolean {
   const words = separateWords(header);
   return IDENTIFIER_WORD.test(words) && !MEASURE_WORD.test(words);
+}
+
+export function isDateHeader(header: string): boolean {
+  return DATE_WORD.test(separateWords(header));
 }
 
 export function isYearHeader(header: string): boolean {

@@ -2,6 +2,7 @@ import { createBlankCollection } from '@data/defaults';
 import { generateId } from '@data/ids';
 import type { Field, FieldValue } from '@data/model';
 import { createEmptyContent } from '@data/shards';
+import { SpreadsheetFileError } from '@data/spreadsheet/files/limits';
 import { readSheets } from '@data/spreadsheet/files/readSheets';
 import { buildTable } from '@data/spreadsheet/import/buildTable';
 import { proposeCollectionName } from '@data/spreadsheet/import/collectionName';
@@ -52,6 +53,9 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const [sheet] = await readSheets(bytes);
   const table = await buildTable(sheet, findHeaderRowNumber(sheet));
+  if (table.rows.length + table.errors.length === 0) {
+    throw new SpreadsheetFileError('empty');
+  }
   const content = createEmptyContent(createBlankCollection(generateId()));
   const plan = await planImport(table, proposeMapping(table, content), content);
   const containers = Object.fromEntries(

@@ -14,6 +14,10 @@ const SEPARATOR_LINE = /^"?sep=([\t;,|])"?[\t;,|]*(?:\r\n|\r|\n)/i;
 const SAMPLE_LENGTH = 65_536;
 const SAMPLE_ROW_COUNT = 50;
 
+function splitLines(sample: string): string[] {
+  return sample.split(/[\r\n]+/, SAMPLE_ROW_COUNT);
+}
+
 /**
  * Counts the rows that `delimiter` splits, and again those of the most common
  * width. Papa Parse's own guess fails on title lines and on decimal commas.
@@ -24,18 +28,22 @@ function scoreDelimiter(sample: string, delimiter: string): number {
     preview: SAMPLE_ROW_COUNT,
     skipEmptyLines: true,
   });
-  const widths = data.map(cells => cells.length).filter(width => width > 1);
+  const hasQuoteErrors = errors.length > 0;
+  const records = hasQuoteErrors
+    ? splitLines(sample).map(line => line.split(delimiter))
+    : data;
+  const widths = records.map(cells => cells.length).filter(width => width > 1);
   const uniformRowCounts = widths.map(
     width => widths.filter(otherWidth => otherWidth === width).length,
   );
-  const quoteErrorPenalty = errors.length > 0 ? 0.5 : 0;
+  const quoteErrorPenalty = hasQuoteErrors ? 0.5 : 0;
   return widths.length + Math.max(0, ...uniformRowCounts) - quoteErrorPenalty;
 }
 
 function guessDelimiter(sample: string): string {
   const scores = DELIMITERS.map(delimiter => scoreDelimiter(sample, delimiter));
   const bestScore = Math.max(...scores);
-  const lineCount = Math.min(sample.split(/[\r\n]+/).length, SAMPLE_ROW_COUNT);
+  const lineCount = splitLines(sample).length;
   const splitsManyRows = bestScore > Math.min(2, lineCount / 2);
   return (splitsManyRows && DELIMITERS[scores.indexOf(bestScore)]) || ',';
 }

@@ -3,7 +3,8 @@ import { forEachInChunks, scaleCheckpoint, skipCheckpoint } from '../chunks';
 import { MAX_ROW_COUNT, SpreadsheetFileError } from '../files/limits';
 import { EXPORT_HEADERS } from '../headers';
 import type { Cell, Checkpoint, Sheet, SheetRow } from '../types';
-import { describeColumns } from './columns';
+import { isUnitText } from '../values/numbers';
+import { describeColumns, findNumberNotationId } from './columns';
 import { convertInventoryExport, isInventoryExport } from './inventoryExport';
 import type { RowIssue, Table, TableRow } from './types';
 
@@ -32,6 +33,13 @@ function isTotalsRow(row: TableRow): boolean {
   );
 }
 
+function isUnitsRow(row: TableRow): boolean {
+  const texts = row.cells
+    .map(getCellText)
+    .filter(text => text !== '' && text !== '-');
+  return row.cells[0] === '' && texts.length > 0 && texts.every(isUnitText);
+}
+
 /** Returns a function that gives the reason why a row's cells cannot be trusted. */
 function createRowChecker(
   rows: readonly SheetRow[],
@@ -49,6 +57,9 @@ function createRowChecker(
     }
     if (areOverlongRowsRare && overlongRows.has(row)) {
       return 'It has more cells than there are headings. Text with a comma or semicolon needs quotation marks around it.';
+    }
+    if (row === rows[0] && isUnitsRow(row)) {
+      return 'It looks like a row of units, not an item.';
     }
     return !isAppExport && row === rows[rows.length - 1] && isTotalsRow(row)
       ? 'It looks like a row of totals, not an item.'
@@ -123,16 +134,21 @@ export async function buildTable(
   const data = isInventoryExport(headers)
     ? convertInventoryExport(headers, validRows)
     : { headers, rows: validRows };
+  const columns = await describeColumns(
+    data.headers,
+    data.rows,
+    isAppExport,
+    scaleCheckpoint(checkpoint, 0.4, 1),
+  );
+  // A spreadsheet that saves decimal commas also changes the delimiter.
+  const isUnchangedCsvExport = isAppExport && sheet.delimiter === ',';
   return {
     headerRowNumber,
     isAppExport,
-    hasDecimalPoints: isAppExport && sheet.delimiter === ',',
-    columns: await describeColumns(
-      data.headers,
-      data.rows,
-      isAppExport,
-      scaleCheckpoint(checkpoint, 0.4, 1),
-    ),
+    numberNotationId:
+      findNumberNotationId(columns) ??
+      (isUnchangedCsvExport ? 'decimalPoint' : null),
+    columns,
     rows: data.rows,
     errors,
     warnings: titleWarnings.concat(truncationWarnings),

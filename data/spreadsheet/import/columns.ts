@@ -2,11 +2,17 @@ import { LIMITS } from '@data/limits';
 import { isStorableText } from '@data/text';
 
 import { getColumnLetters } from '../cells';
-import { convertHeaderToLabel, parseTypedHeader } from '../headers';
+import {
+  convertHeaderToLabel,
+  EXPORT_HEADERS,
+  parseTypedHeader,
+} from '../headers';
 import type { Cell, Checkpoint } from '../types';
-import { inferFieldType } from '../values/inference';
+import { inferFieldType, inferNumberNotationId } from '../values/inference';
 import { shortenText } from './shortenText';
 import type { TableColumn, TableRow } from './types';
+
+const SAMPLE_CELL_COUNT = 100;
 
 /** Returns `label` within the length limit, numbered if `usedLabels` has it, and records it there. */
 export function claimLabel(label: string, usedLabels: Set<string>): string {
@@ -47,12 +53,15 @@ export async function describeColumns(
     const declared = isAppExport ? parseTypedHeader(header) : null;
     const label = declared?.label ?? convertHeaderToLabel(header).trim();
     const isUsableLabel = label !== '' && isStorableText(label);
+    // An exported field can share its label with a built-in column.
+    const isBuiltIn =
+      isAppExport && Object.values(EXPORT_HEADERS).includes(header);
     columns.push({
       index,
       header,
       label: claimLabel(
         isUsableLabel ? label : `Column ${getColumnLetters(index)}`,
-        usedLabels,
+        isBuiltIn ? new Set() : usedLabels,
       ),
       distinctCells,
       filledCount: cells.length,
@@ -60,4 +69,14 @@ export async function describeColumns(
     });
   }
   return columns;
+}
+
+export function findNumberNotationId(
+  columns: readonly TableColumn[],
+): string | null {
+  return inferNumberNotationId(
+    columns
+      .filter(column => column.type === 'number')
+      .flatMap(column => column.distinctCells.slice(0, SAMPLE_CELL_COUNT)),
+  );
 }

@@ -4,14 +4,13 @@ import { getNextFieldOrder } from '@data/fields';
 import { generateId } from '@data/ids';
 import type { CollectionContent, Field, FieldValue } from '@data/model';
 
-import { getCellText } from '../cells';
 import { isPrivateHeader } from '../headers';
 import type { Cell, Checkpoint } from '../types';
 import { getUnit, inferNumberFormat } from '../values/inference';
 import {
   createNotationQuestion,
   DATE_NOTATIONS,
-  DECIMAL_POINT,
+  DAY_NUMBER_NOTATION,
   findBestReadings,
   type NotationQuestion,
   NUMBER_NOTATIONS,
@@ -45,15 +44,16 @@ function findReadings(
   type: 'number' | 'date',
 ): Reading[] {
   if (type === 'date') {
-    return findBestReadings(distinctCells, DATE_NOTATIONS);
+    return findBestReadings(distinctCells, [
+      ...DATE_NOTATIONS,
+      DAY_NUMBER_NOTATION,
+    ]);
   }
-  const isDecimalPointCertain =
-    table.hasDecimalPoints &&
-    !distinctCells.some(cell => getCellText(cell).includes(','));
-  return findBestReadings(
-    distinctCells,
-    isDecimalPointCertain ? [DECIMAL_POINT] : NUMBER_NOTATIONS,
+  const readings = findBestReadings(distinctCells, NUMBER_NOTATIONS);
+  const fileReading = readings.find(
+    ({ notation }) => notation.id === table.numberNotationId,
   );
+  return fileReading ? [fileReading] : readings;
 }
 
 function isParsedNumber(parsed: ParsedValue | null): parsed is ParsedNumber {

@@ -6,6 +6,9 @@ import { DATE_NOTATIONS, NUMBER_NOTATIONS } from '../values/notations';
 
 const SAMPLE_ROW_COUNT = 50;
 const MAX_HEADER_LENGTH = 60;
+/** A cell that resembles data counts against this many that resemble headers. */
+const DATA_WEIGHT = 2;
+const YEAR = /^(?:19|20)\d\d$/;
 const NOTATIONS = [...NUMBER_NOTATIONS, ...DATE_NOTATIONS];
 
 function getText(cell: Cell | undefined): string {
@@ -20,82 +23,106 @@ function isNumberOrDate(text: string): boolean {
   return NOTATIONS.some(notation => notation.parseCell(text) !== null);
 }
 
-/** Counts the known headers in `row`. A word that recurs below it, as "Coin" would, is data. */
-function countKnownHeaders(row: SheetRow, rowsBelow: SheetRow[]): number {
-  const dataRows = rowsBelow.filter(
-    other => other.cells.join() !== row.cells.join(),
-  );
-  return row.cells.filter((cell, index) => {
-    const text = getText(cell);
-    return (
-      isKnownHeader(text) &&
-      !text.endsWith(':') &&
-      !dataRows.some(({ cells }) => getText(cells[index]) === text)
-    );
-  }).length;
+/** A leading row, and the evidence for and against its being the header. */
+interface Candidate {
+  rowNumber: number;
+  filledCount: number;
+  /** Cells that `headers.ts` knows. */
+  knownCount: number;
+  /** Words above a column of numbers or dates. */
+  labelCount: number;
+  /** Cells that resemble the ones below them. */
+  dataCount: number;
+  /** A line such as "Exported:, 5 January". */
+  isMetadata: boolean;
 }
 
-/** Judges a row by its shape, for headers in a language or field that `headers.ts` lacks. */
-function resemblesHeader(row: SheetRow, rowsBelow: SheetRow[]): boolean {
-  let labelledValueColumnCount = 0;
-  let dataCellCount = 0;
-  row.cells.forEach((cell, index) => {
-    const text = getText(cell);
-    const textsBelow = rowsBelow
+function resemblesData(text: string, textsBelow: readonly string[]): boolean {
+  if (isNumberOrDate(text)) {
+    // A year above smaller figures is a header.
+    return (
+      !YEAR.test(text) || textsBelow.every(other => other.length >= text.length)
+    );
+  }
+  return (
+    text.length > MAX_HEADER_LENGTH ||
+    text.includes('://') ||
+    textsBelow.includes(text)
+  );
+}
+
+function describeCandidate(
+  row: SheetRow,
+  rowsBelow: readonly SheetRow[],
+): Candidate {
+  const dataRows = rowsBelow.filter(
+    ({ cells }) => cells.join() !== row.cells.join(),
+  );
+  const candidate = {
+    rowNumber: row.rowNumber,
+    filledCount: countFilledCells(row),
+    knownCount: 0,
+    labelCount: 0,
+    dataCount: 0,
+    isMetadata: getText(row.cells[0]).endsWith(':'),
+  };
+  row.cells.map(getText).forEach((text, index) => {
+    const textsBelow = dataRows
       .map(({ cells }) => getText(cells[index]))
       .filter(Boolean);
     if (text === '') {
       return;
     }
-    if (
-      isNumberOrDate(text) ||
-      text.length > MAX_HEADER_LENGTH ||
-      text.includes('://') ||
-      textsBelow.includes(text)
-    ) {
-      dataCellCount += 1;
+    if (resemblesData(text, textsBelow)) {
+      candidate.dataCount += 1;
+    } else if (isKnownHeader(text)) {
+      candidate.knownCount += 1;
     } else if (textsBelow.length > 0 && textsBelow.every(isNumberOrDate)) {
-      labelledValueColumnCount += 1;
+      candidate.labelCount += 1;
     }
   });
-  if (dataCellCount > 0) {
-    return (
-      labelledValueColumnCount + countKnownHeaders(row, rowsBelow) >
-      dataCellCount
-    );
-  }
-  return countFilledCells(row) > 1 && rowsBelow.length > 0;
+  return candidate;
+}
+
+function outweighsData({
+  knownCount,
+  labelCount,
+  dataCount,
+}: Candidate): boolean {
+  return knownCount + labelCount > dataCount * DATA_WEIGHT;
 }
 
 /** Returns the row number of the header, below any title lines, or `null` if the sheet has none. */
 export function findHeaderRowNumber(sheet: Sheet): number | null {
   const sample = sheet.rows.slice(0, SAMPLE_ROW_COUNT);
+  const width = Math.max(...sample.map(countFilledCells));
   const candidates = sample
     .slice(0, MAX_LEADING_ROW_COUNT)
-    .map((row, index) => {
-      const rowsBelow = sample.slice(index + 1);
-      return { row, rowsBelow, knownCount: countKnownHeaders(row, rowsBelow) };
-    });
-  const width = Math.max(...sample.map(countFilledCells));
-  const firstFullIndex = candidates.findIndex(
-    ({ row }) =>
-      countFilledCells(row) * 2 > width && !getText(row.cells[0]).endsWith(':'),
+    .map((row, index) => describeCandidate(row, sample.slice(index + 1)));
+  const firstFull = candidates.find(
+    row => row.filledCount * 2 > width && !row.isMetadata,
   );
-  const firstFull = candidates[firstFullIndex];
+  const isAboveData = (row: Candidate): boolean =>
+    width === 1 || row.rowNumber <= (firstFull?.rowNumber ?? 0);
 
-  const header =
-    candidates.find(
-      ({ row, knownCount }) =>
-        knownCount >= 2 && knownCount * 4 >= countFilledCells(row),
-    ) ??
-    (firstFull && resemblesHeader(firstFull.row, firstFull.rowsBelow)
-      ? firstFull
-      : undefined) ??
-    candidates.find(
-      ({ row, knownCount }, index) =>
-        knownCount > 0 &&
-        (index <= firstFullIndex || width === 1) &&
-        !row.cells.some(cell => isNumberOrDate(getText(cell))),
-    );
-  return header?.row.rowNumber ?? null;
+  const [header] = [
+    ...candidates.filter(row => row.knownCount >= 2 && outweighsData(row)),
+    ...candidates.filter(row => row === firstFull && outweighsData(row)),
+    ...candidates.filter(
+      row =>
+        row.knownCount > 0 &&
+        !row.isMetadata &&
+        isAboveData(row) &&
+        outweighsData(row),
+    ),
+    // In a sheet that is all text, nothing marks the header, and most sheets have one.
+    ...candidates.filter(
+      row =>
+        row === firstFull &&
+        row.dataCount === 0 &&
+        width > 1 &&
+        sample.length > 1,
+    ),
+  ];
+  return header?.rowNumber ?? null;
 }

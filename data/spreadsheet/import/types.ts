@@ -36,8 +36,8 @@ export interface Table {
   headerRowNumber: number | null;
   /** This app wrote the file, so its paths and tags have backslash escapes. */
   isAppExport: boolean;
-  /** The file's numbers are known to use a decimal point. */
-  hasDecimalPoints: boolean;
+  /** The notation that the file's unambiguous numbers use, which settles `1,234` too. */
+  numberNotationId: string | null;
   columns: TableColumn[];
   rows: TableRow[];
   errors: RowIssue[];

@@ -1,9 +1,14 @@
 import { DEFAULT_FORMAT } from '@data/defaults';
 import type { FieldFormat, FieldType } from '@data/model';
 
-import { isIdentifierHeader, isYearHeader } from '../headers';
+import { isDateHeader, isIdentifierHeader, isYearHeader } from '../headers';
 import type { Cell } from '../types';
-import { DATE_NOTATIONS, type Notation, NUMBER_NOTATIONS } from './notations';
+import {
+  DATE_NOTATIONS,
+  DAY_NUMBER_NOTATION,
+  type Notation,
+  NUMBER_NOTATIONS,
+} from './notations';
 import { isCurrencyAffix, type ParsedNumber } from './numbers';
 
 const FIRST_LIKELY_YEAR = 1000;
@@ -47,6 +52,12 @@ export function inferFieldType(
   if (cells.length === 0 || hasLiteralText || isIdentifierHeader(header)) {
     return 'string';
   }
+  if (
+    isDateHeader(header) &&
+    cells.every(cell => DAY_NUMBER_NOTATION.parseCell(cell))
+  ) {
+    return 'date';
+  }
   if (NUMBER_NOTATIONS.some(notation => readsAllAsNumbers(cells, notation))) {
     return 'number';
   }
@@ -54,6 +65,20 @@ export function inferFieldType(
     cells.every(cell => notation.parseCell(cell)?.hasTime === false),
   );
   return areAllDates ? 'date' : 'string';
+}
+
+/** Returns the ID of the one notation that the unambiguous `cells` use, or `null`. */
+export function inferNumberNotationId(cells: readonly Cell[]): string | null {
+  const notationIds = new Set<string>();
+  cells.forEach(cell => {
+    const [notation, otherNotation] = NUMBER_NOTATIONS.filter(candidate =>
+      candidate.parseCell(cell),
+    );
+    if (notation && !otherNotation) {
+      notationIds.add(notation.id);
+    }
+  });
+  return notationIds.size === 1 ? (Array.from(notationIds)[0] ?? null) : null;
 }
 
 /** Returns the format that shows `numbers` as the file wrote them. */

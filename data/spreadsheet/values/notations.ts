@@ -1,10 +1,10 @@
 /** A notation is one way to read a column of numbers or dates, such as "day first". */
-import { formatDate } from '@data/dates';
+import { addDays, formatDate } from '@data/dates';
 import type { FieldValue } from '@data/model';
 
 import { formatPlainNumber, getCellText } from '../cells';
 import type { Cell } from '../types';
-import { parseDateText,type ParsedDate } from './dates';
+import { parseDateText, type ParsedDate } from './dates';
 import {
   type DecimalMark,
   type ParsedNumber,
@@ -21,6 +21,9 @@ export interface Notation<Parsed extends ParsedValue = ParsedValue> {
 /** The first years of the two ranges that a two-digit year can be in. */
 const RECENT_FIRST_YEAR = 1950;
 const EARLY_FIRST_YEAR = 1900;
+const EXCEL_EPOCH = '1899-12-30';
+/** From 1954 to 2064. */
+const DAY_NUMBER = /^[2-5]\d{4}$/;
 
 function createNumberNotation(
   id: string,
@@ -45,10 +48,8 @@ function createDateNotation(
   return { id, parseCell: cell => parseDateText(getCellText(cell), notation) };
 }
 
-export const DECIMAL_POINT = createNumberNotation('decimalPoint', '.');
-
 export const NUMBER_NOTATIONS = [
-  DECIMAL_POINT,
+  createNumberNotation('decimalPoint', '.'),
   createNumberNotation('decimalComma', ','),
 ];
 
@@ -58,6 +59,17 @@ export const DATE_NOTATIONS = [
   createDateNotation('dayFirst1900s', false, EARLY_FIRST_YEAR),
   createDateNotation('monthFirst1900s', true, EARLY_FIRST_YEAR),
 ];
+
+/** Excel's count of days, which a file holds when a date column has lost its format. */
+export const DAY_NUMBER_NOTATION: Notation<ParsedDate> = {
+  id: 'dayNumber',
+  parseCell: cell => {
+    const text = getCellText(cell);
+    return DAY_NUMBER.test(text)
+      ? { value: addDays(EXCEL_EPOCH, Number(text)), hasTime: false }
+      : null;
+  },
+};
 
 export interface NotationQuestion {
   /** A cell that the options read differently. */

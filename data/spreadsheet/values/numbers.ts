@@ -23,6 +23,7 @@ const NUMBER_TEXT = new RegExp(
   `^(${SIGN})((?:${CURRENCY})\\s?)?(${SIGN})([.,]?\\d(?:[\\d.,'’\\s]*\\d)?)([eE][-+]?\\d{1,3})?(\\s?(?:${CURRENCY}|${UNIT}))?$`,
 );
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$/;
+const UNIT_TEXT = new RegExp(`^[([]?(?:${CURRENCY}|${UNIT})[)\\]]?$`);
 const CURRENCY_AFFIX = new RegExp(`^\\s?(?:${CURRENCY})\\s?$`);
 
 /** The integer part, plain or in groups (Indian grouping included), then the fraction. */
@@ -37,6 +38,11 @@ const EXACT_DIGIT_COUNT = 15;
 
 function normalizeAffix(affix: string): string {
   return affix.replace(/\s/, ' ');
+}
+
+/** Whether `text` is only a unit or a currency, such as "kg" or "(€)". */
+export function isUnitText(text: string): boolean {
+  return UNIT_TEXT.test(text);
 }
 
 export function isCurrencyAffix(affix: string): boolean {
@@ -85,7 +91,10 @@ export function parseNumberText(
     value: sign === '' || sign === '+' ? magnitude : -magnitude || 0,
     prefix: normalizeAffix(prefix),
     suffix: normalizeAffix(suffix),
-    decimalCount: Math.min(fraction.length, LIMITS.decimals),
+    decimalCount: Math.min(
+      Math.max(fraction.length - Number(exponent.slice(1)), 0),
+      LIMITS.decimals,
+    ),
     isGrouped: integer !== groups,
     resemblesCode:
       LEADING_ZERO.test(groups) ||
