@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, {
+  ScaleDecorator,
+} from 'react-native-draggable-flatlist';
+
+import { Card, useDialogs } from '@app/components';
+import { PermissionNotice } from '@app/features/photos/components/PermissionNotice';
+import {
+  PhotoTile,
+  PreparingTile,
+  SourceTile,
+} from '@app/features/photos/components/StripTiles';
+import type { PhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
+import { usePhotoPicker } from '@app/features/photos/hooks/usePhotoPicker';
+import { useServices } from '@app/services';
+import { metrics } from '@app/theme';
+import { LIMITS } from '@data/limits';
+
+/** Below this horizontal distance, a touch belongs to the editor's own scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 10;
+
+/** The Item Editor's photo card: add, drag to reorder, and remove. */
+export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
+  const { haptics } = useServices();
+  const { showMenu } = useDialogs();
+  const picker = usePhotoPicker(draft);
+  const { photos } = draft;
+
+  function showPhotoMenu(publicId: string, index: number): void {
+    showMenu({
+      title: `Photo ${index + 1} of ${photos.length}`,
+      actions: [
+        index > 0 && {
+          title: 'Use as main photo',
+          icon: 'star-outline',
+          onPress: () => draft.move(index, 0),
+        },
+        index > 0 && {
+          title: 'Move left',
+          icon: 'arrow-left',
+          onPress: () => draft.move(index, index - 1),
+        },
+        index < photos.length - 1 && {
+          title: 'Move right',
+          icon: 'arrow-right',
+          onPress: () => draft.move(index, index + 1),
+        },
+        {
+          title: 'Remove photo',
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: () => draft.remove(publicId),
+        },
+      ],
+    });
+  }
+
+  const trailingTiles = (
+    <View style={styles.trailingTiles}>
+      {Array.from({ length: draft.preparingCount }, (_, index) => (
+        <PreparingTile key={index} />
+      ))}
+      {picker.remainingCount > 0 && (
+        <>
+          <SourceTile
+            icon="camera-outline"
+            title="Camera"
+            onPress={() => void picker.pickPhotos('camera')}
+          />
+          <SourceTile
+            icon="image-outline"
+            title="Library"
+            onPress={() => void picker.pickPhotos('library')}
+          />
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <Card
+      title={`Photos · ${photos.length} of ${LIMITS.photosPerItem}`}
+      footer={photos.length > 1 ? 'Hold and drag to reorder.' : undefined}
+      error={picker.error}
+    >
+      <DraggableFlatList
+        horizontal
+        data={[...photos]}
+        keyExtractor={photo => photo.publicId}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListFooterComponent={trailingTiles}
+        onDragBegin={() => haptics.playEffect('impact')}
+        onDragEnd={({ from, to }) => draft.move(from, to)}
+        renderItem={({ item: photo, drag }) => (
+          <ScaleDecorator>
+            <PhotoTile
+              photo={photo}
+              position={photos.indexOf(photo) + 1}
+              onPress={() =>
+                showPhotoMenu(photo.publicId, photos.indexOf(photo))
+              }
+              onLongPress={drag}
+              onRemove={() => draft.remove(photo.publicId)}
+            />
+          </ScaleDecorator>
+        )}
+      />
+      {picker.deniedSource && <PermissionNotice source={picker.deniedSource} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingLeft: metrics.margin, paddingRight: metrics.margin / 2 },
+  trailingTiles: { flexDirection: 'row' },
+});
