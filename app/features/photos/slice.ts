@@ -13,8 +13,8 @@ export type UploadFailure =
 
 export type UploadState =
   | { status: 'pending' }
-  /** `version` is the first collection version that contains the photo. */
-  | { status: 'uploaded'; version: number }
+  /** `version` is the first collection version that contains the photo, in the server's `epoch`. */
+  | { status: 'uploaded'; version: number; epoch: string | null }
   | { status: 'failed'; failure: UploadFailure };
 
 /** A photo in the documents directory that the replica does not contain yet. */
@@ -32,27 +32,9 @@ const photoQueueSlice = createSlice({
   name: 'photoQueue',
   initialState: [] as PhotoQueue,
   reducers: {
-    /** Appends each photo, or replaces the record that has its `publicId`. */
-    photosQueued(queue, { payload: photos }: PayloadAction<QueuedPhoto[]>) {
-      for (const photo of photos) {
-        const index = queue.findIndex(
-          queued => queued.publicId === photo.publicId,
-        );
-        queue[index === -1 ? queue.length : index] = photo;
-      }
-    },
-    photosDequeued(queue, { payload: publicIds }: PayloadAction<string[]>) {
-      return queue.filter(photo => !publicIds.includes(photo.publicId));
-    },
-    uploadStateChanged(
-      queue,
-      { payload }: PayloadAction<{ publicId: string; upload: UploadState }>,
-    ) {
-      const photo = queue.find(queued => queued.publicId === payload.publicId);
-      if (photo) {
-        photo.upload = payload.upload;
-      }
-    },
+    /** Dispatch it through `PhotoQueueWriter`, which orders and stores the changes. */
+    photoQueueReplaced: (_, action: PayloadAction<PhotoQueue>) =>
+      action.payload,
   },
 });
 
@@ -68,8 +50,7 @@ const uploadProgressSlice = createSlice({
   },
 });
 
-export const { photosQueued, photosDequeued, uploadStateChanged } =
-  photoQueueSlice.actions;
+export const { photoQueueReplaced } = photoQueueSlice.actions;
 export const { uploadProgressChanged } = uploadProgressSlice.actions;
 export const photoQueueReducer = photoQueueSlice.reducer;
 export const uploadProgressReducer = uploadProgressSlice.reducer;

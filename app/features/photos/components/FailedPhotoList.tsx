@@ -18,6 +18,7 @@ interface FailedPhotoRowProps {
   photo: QueuedPhoto;
   failure: UploadFailure;
   showsItemName: boolean;
+  onRetry(): void;
   onRemove(): void;
 }
 
@@ -25,9 +26,9 @@ function FailedPhotoRow({
   photo,
   failure,
   showsItemName,
+  onRetry,
   onRemove,
 }: FailedPhotoRowProps): ReactNode {
-  const { photoQueue } = useRuntime();
   const content = useCollectionContent(photo.collectionId);
   const item = content && getItem(content, photo.itemId);
   return (
@@ -42,7 +43,7 @@ function FailedPhotoRow({
             title="Try again"
             variant="secondary"
             size="small"
-            onPress={() => photoQueue.retryPhoto(photo.publicId)}
+            onPress={onRetry}
           />
         )}
         <Button
@@ -63,6 +64,10 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
   const showNotice = useShowNotice();
   const queue = useAppSelector(state => state.photoQueue);
 
+  function showError(error: unknown): void {
+    showNotice(getErrorText(error));
+  }
+
   async function removePhoto(publicId: string): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Remove this photo?',
@@ -71,9 +76,7 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await photoQueue
-        .discardPhotos([publicId])
-        .catch(error => showNotice(getErrorText(error)));
+      await photoQueue.discardFailedPhoto(publicId).catch(showError);
     }
   }
 
@@ -84,6 +87,7 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
         photo={photo}
         failure={photo.upload.failure}
         showsItemName={!itemId}
+        onRetry={() => void photoQueue.retryFailedPhoto(photo.publicId).catch(showError)}
         onRemove={() => void removePhoto(photo.publicId)}
       />
     ) : (
