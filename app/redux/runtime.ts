@@ -1,5 +1,6 @@
 import type { Credentials } from '@app/api/client';
-import { createApiClient } from '@app/api/client';
+import { createApiClient, createAuthHeaders } from '@app/api/client';
+import { PhotoQueueManager } from '@app/features/photos/queue/PhotoQueueManager';
 import { SessionManager } from '@app/features/session/SessionManager';
 import type { SyncContext } from '@app/features/sync/context';
 import { LiveUpdates } from '@app/features/sync/loop/LiveUpdates';
@@ -14,6 +15,7 @@ import { createStore } from './store';
 
 /** Everything that the app runs outside React. */
 export interface AppRuntime extends SyncContext {
+  photoQueue: PhotoQueueManager;
   session: SessionManager;
   syncLoop: SyncLoop;
   /** Loads the stored session and, when a user is signed in, starts syncing. */
@@ -36,16 +38,26 @@ export function createAppRuntime(services: Services): AppRuntime {
 
   const context = { client, persistence, queueWriter, services, store };
   const syncLoop = new SyncLoop(context);
+  const photoQueue = new PhotoQueueManager({
+    ...context,
+    syncLoop,
+    getAuthHeaders: () => createAuthHeaders(credentials.token),
+  });
   const session = new SessionManager({
     ...context,
     credentials,
     engine,
     keychain: services.keychain,
-    tasks: [syncLoop, new LiveUpdates(context, syncLoop, credentials)],
+    tasks: [
+      syncLoop,
+      new LiveUpdates(context, syncLoop, credentials),
+      photoQueue,
+    ],
   });
 
   return {
     ...context,
+    photoQueue,
     session,
     syncLoop,
     start: session.restoreSession,

@@ -5,4 +5,10 @@ export type PhotoParams = {
   PhotoViewer: { collectionId: string; itemId: string; initialIndex: number };
 };
 
-export const photoRoutes: Route[] = [{ name: 'PhotoViewer', component: PhotoViewerScreen, presentation: 'fullScreen' }];
+export const photoRoutes: Route[] = [
+  {
+    name: 'PhotoViewer',
+    component: PhotoViewerScreen,
+    presentation: 'fullScreen',
+  },
+];

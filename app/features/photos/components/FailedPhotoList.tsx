@@ -87,7 +87,9 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
         photo={photo}
         failure={photo.upload.failure}
         showsItemName={!itemId}
-        onRetry={() => void photoQueue.retryFailedPhoto(photo.publicId).catch(showError)}
+        onRetry={() =>
+          void photoQueue.retryFailedPhoto(photo.publicId).catch(showError)
+        }
         onRemove={() => void removePhoto(photo.publicId)}
       />
     ) : (
@@ -101,5 +103,10 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginVertical: 6 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    marginVertical: 6,
+  },
 });

@@ -19,7 +19,11 @@ const NOTICES: Record<PhotoSource, { title: string; message: string }> = {
   },
 };
 
-export function PermissionNotice({ source }: { source: PhotoSource }): ReactNode {
+export function PermissionNotice({
+  source,
+}: {
+  source: PhotoSource;
+}): ReactNode {
   const { crashReporter, systemSettings } = useServices();
   const { title, message } = NOTICES[source];
   return (

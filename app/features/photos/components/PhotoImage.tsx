@@ -22,7 +22,14 @@ export interface PhotoImageProps {
 
 /** A photo from its queued file, the image cache or the server. A missing full size falls back to the thumbnail. */
 export function PhotoImage(props: PhotoImageProps): ReactNode {
-  const { publicId, size, resizeMode = 'cover', label, fallback, style } = props;
+  const {
+    publicId,
+    size,
+    resizeMode = 'cover',
+    label,
+    fallback,
+    style,
+  } = props;
   const styles = useStyles();
   const { files, images, transport } = useServices();
   const { getAuthHeaders } = useSession();

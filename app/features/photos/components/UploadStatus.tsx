@@ -6,7 +6,6 @@ import { PhotoLabel } from '@app/features/photos/components/PhotoLabel';
 import { useQueuedPhoto } from '@app/features/photos/hooks/useQueuedPhoto';
 import { useAppSelector } from '@app/redux/hooks';
 
-
 /** A label over a photo that the server does not have yet. */
 export function UploadStatus({ publicId }: { publicId: string }): ReactNode {
   const status = useQueuedPhoto(publicId)?.upload.status;

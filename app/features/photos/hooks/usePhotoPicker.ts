@@ -44,9 +44,10 @@ export function usePhotoPicker(draft: PhotoDraft): PhotoPickerState {
     LIMITS.photosPerItem - draft.photos.length - draft.preparingCount;
 
   async function addFromSource(source: PhotoSource): Promise<Problem> {
-    const result = await (source === 'camera'
-      ? photoPicker.takePhoto()
-      : photoPicker.choosePhotos(remainingCount)
+    const result = await (
+      source === 'camera'
+        ? photoPicker.takePhoto()
+        : photoPicker.choosePhotos(remainingCount)
     ).finally(() => {
       isPicking.current = false;
     });

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import type { NewPhoto } from '@app/features/photos/draft';
 import type { PhotoContext } from '@app/features/photos/queue/context';
 import {
@@ -34,7 +36,10 @@ export class PhotoQueueWriter {
     try {
       await files.copyFile(photo.temporaryUri, `${files.documentsUri}/${path}`);
     } catch (error) {
-      throw new StorageError('Failed to copy a photo to the documents directory', error);
+      throw new StorageError(
+        'Failed to copy a photo to the documents directory',
+        error,
+      );
     }
     return path;
   }
@@ -45,6 +50,9 @@ export class PhotoQueueWriter {
     dependentWrite?: () => Promise<void>,
   ): Promise<void> {
     const previousQueue = this.getQueue();
+    if (shallowEqual(queue, previousQueue)) {
+      return dependentWrite?.();
+    }
     try {
       await this.storeQueue(queue);
       await dependentWrite?.();
@@ -86,7 +94,9 @@ export class PhotoQueueWriter {
 
   deleteUserFiles(userId: string): Promise<void> {
     const { files } = this.context.services;
-    return files.deleteFile(`${files.documentsUri}/${getUserDirectory(userId)}`);
+    return files.deleteFile(
+      `${files.documentsUri}/${getUserDirectory(userId)}`,
+    );
   }
 
   private storeQueue(queue: PhotoQueue): Promise<void> {

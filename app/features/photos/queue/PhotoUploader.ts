@@ -1,5 +1,3 @@
-import { shallowEqual } from 'react-redux';
-
 import { ApiError, hasErrorCode } from '@app/api/errors';
 import { createMediaUrl } from '@app/features/photos/mediaUrl';
 import type { PhotoContext } from '@app/features/photos/queue/context';
@@ -110,10 +108,7 @@ export class PhotoUploader {
   ): Promise<QueuedPhoto | undefined> {
     const { store } = this.context;
     return this.writer.runExclusive(async () => {
-      const queue = selectReconciledQueue(store.getState());
-      if (!shallowEqual(queue, this.writer.getQueue())) {
-        await this.writer.replaceQueue(queue);
-      }
+      await this.writer.replaceQueue(selectReconciledQueue(store.getState()));
       const state = store.getState();
       return selectIsOnline(state)
         ? selectNextUpload(state, skippedIds)

@@ -23,7 +23,10 @@ const FAILURES_BY_CODE: Partial<Record<ApiErrorCode, UploadFailure>> = {
 
 const PAYLOAD_TOO_LARGE_STATUS = 413;
 
-const uploadedPhotoSchema = z.object({ version: z.number(), order: z.number() });
+const uploadedPhotoSchema = z.object({
+  version: z.number(),
+  order: z.number(),
+});
 
 function parseJson(text: string): unknown {
   try {
@@ -68,7 +71,12 @@ export async function uploadPhoto(
       url: `${transport.serverUrl}/items/${itemId}/photos`,
       headers: getAuthHeaders(),
       fields: { publicId, order: String(order) },
-      file: { partName: 'file', uri, name: 'photo.jpg', mimeType: 'image/jpeg' },
+      file: {
+        partName: 'file',
+        uri,
+        name: 'photo.jpg',
+        mimeType: 'image/jpeg',
+      },
       signal,
       onProgress(sentBytes, totalBytes) {
         const fraction = totalBytes ? sentBytes / totalBytes : 0;

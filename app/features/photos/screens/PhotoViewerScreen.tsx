@@ -78,7 +78,12 @@ function PhotoViewer({
             },
           ]}
         >
-          <IconButton icon="close" label="Close" color="text" onPress={onClose} />
+          <IconButton
+            icon="close"
+            label="Close"
+            color="text"
+            onPress={onClose}
+          />
           <Text
             role="heading"
             variant="headline"
