@@ -563,7 +563,7 @@ components:
       name: cursor
       in: query
       description: The `nextCursor` of the previous page.
-      schema: { type: string, maxLength: 1000 }
+      schema: { type: string, maxLength: 2000 }
   responses:
     Error:
       description: A failure. A 429 has a `Retry-After` header, in seconds.

@@ -23,3 +23,8 @@ func (s *Server) SetPassword(ctx context.Context, request contract.SetPasswordRe
 	user, err := s.Auth.SetPassword(ctx, from.session, valueOrZero(request.Body.CurrentPassword), request.Body.NewPassword, from.address)
 	return contract.SetPassword200JSONResponse(user), err
 }
+
+// DeleteAccount serves DELETE /account.
+func (s *Server) DeleteAccount(ctx context.Context, _ contract.DeleteAccountRequestObject) (contract.DeleteAccountResponseObject, error) {
+	return contract.DeleteAccount204Response{}, s.AccountDeleter.Delete(ctx, getCaller(ctx).session.User)
+}

@@ -24,3 +24,20 @@ func (s *Server) CreateCollection(ctx context.Context, request contract.CreateCo
 	})
 	return contract.CreateCollection201JSONResponse(created), err
 }
+
+// UpdateCollection serves PATCH /collections/{id}.
+func (s *Server) UpdateCollection(ctx context.Context, request contract.UpdateCollectionRequestObject) (contract.UpdateCollectionResponseObject, error) {
+	updated, err := s.Sharing.SetVisibility(ctx, request.ID, getUserID(ctx), request.Body.IsPublic)
+	return contract.UpdateCollection200JSONResponse(updated), err
+}
+
+// DeleteCollection serves DELETE /collections/{id}.
+func (s *Server) DeleteCollection(ctx context.Context, request contract.DeleteCollectionRequestObject) (contract.DeleteCollectionResponseObject, error) {
+	return contract.DeleteCollection204Response{}, s.Collections.Delete(ctx, request.ID, getUserID(ctx))
+}
+
+// ExploreCollections serves GET /explore.
+func (s *Server) ExploreCollections(ctx context.Context, request contract.ExploreCollectionsRequestObject) (contract.ExploreCollectionsResponseObject, error) {
+	page, err := s.Explore.Search(ctx, valueOrZero(request.Params.Q), valueOrZero(request.Params.Cursor))
+	return contract.ExploreCollections200JSONResponse(page), err
+}

@@ -13,11 +13,14 @@ import (
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
 
+	"stowbook.app/server/internal/account"
 	"stowbook.app/server/internal/auth"
 	"stowbook.app/server/internal/collection"
 	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/explore"
 	"stowbook.app/server/internal/ratelimit"
 	"stowbook.app/server/internal/realtime"
+	"stowbook.app/server/internal/sharing"
 	"stowbook.app/server/internal/telemetry"
 )
 
@@ -27,9 +30,12 @@ const preflightMaxAgeSeconds = 3600
 type Server struct {
 	contract.StrictServerInterface
 
-	Auth        *auth.Service
-	Collections *collection.Store
-	Hub         *realtime.Hub
+	Auth           *auth.Service
+	Collections    *collection.Store
+	AccountDeleter *account.Deleter
+	Sharing        *sharing.Service
+	Explore        *explore.Service
+	Hub            *realtime.Hub
 
 	CheckHealth    func(ctx context.Context) (contract.HealthStatus, error)
 	RequestLimiter *ratelimit.Limiter

@@ -8,12 +8,15 @@ import (
 
 	"github.com/google/uuid"
 
+	"stowbook.app/server/internal/account"
 	"stowbook.app/server/internal/api"
 	"stowbook.app/server/internal/auth"
 	"stowbook.app/server/internal/collection"
+	"stowbook.app/server/internal/explore"
 	"stowbook.app/server/internal/mail"
 	"stowbook.app/server/internal/ratelimit"
 	"stowbook.app/server/internal/realtime"
+	"stowbook.app/server/internal/sharing"
 	"stowbook.app/server/internal/worker"
 )
 
@@ -30,12 +33,16 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 		BcryptCost: a.config.BcryptCost,
 	})
 	collections := collection.NewStore(a.db, a.broker)
+	shares := sharing.NewService(a.db, collections, outbox, a.broker, limits)
 	a.hub = a.buildHub(accounts, collections)
 
 	server := &api.Server{
-		Auth:        accounts,
-		Collections: collections,
-		Hub:         a.hub,
+		Auth:           accounts,
+		Collections:    collections,
+		AccountDeleter: account.NewDeleter(a.db, collections, a.broker),
+		Sharing:        shares,
+		Explore:        explore.NewService(a.db),
+		Hub:            a.hub,
 
 		CheckHealth:    a.checkHealth,
 		RequestLimiter: limits.NewRequestLimiter(),
@@ -45,6 +52,7 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 	a.Jobs = []worker.Job{
 		outbox.DeliveryJob(),
 		{Name: "auth:delete-expired", Interval: 10 * time.Minute, Run: accounts.DeleteExpired},
+		{Name: "invites:expire", Interval: 10 * time.Minute, Run: shares.ExpireInvites},
 	}
 	return server, nil
 }

@@ -10,6 +10,7 @@ import (
 
 	"stowbook.app/server/internal/apierror"
 	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/database"
 )
 
 const (
@@ -75,17 +76,13 @@ func (s *Service) SignOut(ctx context.Context, session Session) error {
 }
 
 func getSession(tx *gorm.DB, sessionID uuid.UUID) (Session, error) {
-	var session Session
-	result := tx.Raw(`
+	query := tx.Raw(`
 		SELECT s.id, s.can_reset_password, s.last_used_at, s.user_id, u.email AS user_email,
 			u.display_name AS user_display_name, u.password_hash AS user_password_hash,
 			u.email_verified AS user_email_verified, u.created_at AS user_created_at
 		FROM sessions s JOIN users u ON u.id = s.user_id
-		WHERE s.id = ? AND s.last_used_at > ?`, sessionID, time.Now().Add(-sessionIdleLifetime)).Scan(&session)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return session, apierror.SessionExpired()
-	}
-	return session, result.Error
+		WHERE s.id = ? AND s.last_used_at > ?`, sessionID, time.Now().Add(-sessionIdleLifetime))
+	return database.ScanOne[Session](query, apierror.SessionExpired())
 }
 
 // startSession assigns session an ID, stores it and issues its token.

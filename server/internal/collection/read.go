@@ -8,6 +8,7 @@ import (
 
 	"stowbook.app/server/internal/apierror"
 	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/database"
 )
 
 // selectCollections takes the user's ID as its first parameter.
@@ -27,12 +28,8 @@ type View struct {
 
 // GetView returns not_found unless the collection is public or the user is a member.
 func GetView(tx *gorm.DB, collectionID, userID uuid.UUID) (View, error) {
-	var view View
-	result := tx.Raw(selectCollections+" WHERE c.id = ? AND (c.is_public OR member.role IS NOT NULL)", userID, collectionID).Scan(&view)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return view, apierror.NotFound()
-	}
-	return view, result.Error
+	query := tx.Raw(selectCollections+" WHERE c.id = ? AND (c.is_public OR member.role IS NOT NULL)", userID, collectionID)
+	return database.ScanOne[View](query, apierror.NotFound())
 }
 
 // Get is GetView outside a transaction.

@@ -67,12 +67,8 @@ func (s *Store) WriteAs(ctx context.Context, collectionID, userID uuid.UUID, min
 // Lock reads a collection's row and holds its lock until tx ends. A transaction that locks several
 // collections must do so in ID order; any other uses Write.
 func Lock(tx *gorm.DB, collectionID uuid.UUID) (Row, error) {
-	var row Row
-	result := tx.Raw("SELECT * FROM collections WHERE id = ? FOR NO KEY UPDATE", collectionID).Scan(&row)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return row, apierror.NotFound()
-	}
-	return row, result.Error
+	query := tx.Raw("SELECT * FROM collections WHERE id = ? FOR NO KEY UPDATE", collectionID)
+	return database.ScanOne[Row](query, apierror.NotFound())
 }
 
 // Save writes every mutable column of a row that tx has locked or inserted.
