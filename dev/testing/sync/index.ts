@@ -1,0 +1,3 @@
+export * from './drafts';
+export * from './ServerStub';
+export * from './TestDevice';
