@@ -29,6 +29,7 @@ export * from './Sheet';
 export * from './SkeletonRows';
 export * from './Snackbar';
 export * from './Stepper';
+export * from './SuggestionRow';
 export * from './SwitchRow';
 export * from './Text';
 export * from './TextInput';

@@ -1,5 +1,8 @@
 import type { Route } from '@app/navigation/types';
 
+import { ItemDetailScreen } from './screens/ItemDetailScreen';
+import { ItemEditorScreen } from './screens/ItemEditorScreen';
+
 export type ItemParams = {
   ItemDetail: { collectionId: string; itemId: string };
   ItemEditor: {
@@ -10,4 +13,7 @@ export type ItemParams = {
   };
 };
 
-export const itemRoutes: Route[] = [];
+export const itemRoutes: Route[] = [
+  { name: 'ItemDetail', component: ItemDetailScreen, presentation: 'push' },
+  { name: 'ItemEditor', component: ItemEditorScreen, presentation: 'modal' },
+];

@@ -1,0 +1,37 @@
+import { serverApi } from '@app/api/serverApi';
+
+export const {
+  useDeleteCollectionMutation,
+  useLeaveCollectionMutation,
+  useSetVisibilityMutation,
+} = serverApi.injectEndpoints({
+  endpoints: build => ({
+    setVisibility: build.mutation<
+      unknown,
+      { collectionId: string; isPublic: boolean }
+    >({
+      query: ({ collectionId, isPublic }) => ({
+        url: `/collections/${collectionId}`,
+        method: 'PATCH',
+        data: { isPublic },
+      }),
+      invalidatesTags: ['Explore'],
+    }),
+    leaveCollection: build.mutation<
+      unknown,
+      { collectionId: string; userId: string }
+    >({
+      query: ({ collectionId, userId }) => ({
+        url: `/collections/${collectionId}/members/${userId}`,
+        method: 'DELETE',
+      }),
+    }),
+    deleteCollection: build.mutation<unknown, string>({
+      query: collectionId => ({
+        url: `/collections/${collectionId}`,
+        method: 'DELETE',
+      }),
+      invalidatesTags: ['Explore'],
+    }),
+  }),
+});

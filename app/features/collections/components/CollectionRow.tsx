@@ -1,0 +1,81 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { RoleBadge, Row, Text } from '@app/components';
+import { CoverTile } from '@app/features/photos/components';
+import { getCoverPhotoIds } from '@app/features/photos/covers';
+import { SyncIcon } from '@app/features/sync/components';
+import { useCollectionContent, useSyncStatus } from '@app/features/sync/hooks';
+import { useToday } from '@app/hooks/useToday';
+import { useServices } from '@app/services';
+import { resolveIcon } from '@data/appearance';
+import { listDueItems } from '@data/dueDates';
+import type { Collection } from '@data/model';
+import { formatCount, formatQuantity } from '@data/numbers';
+
+interface CollectionRowProps {
+  collection: Collection;
+  onPress: () => void;
+}
+
+export function CollectionRow({
+  collection,
+  onPress,
+}: CollectionRowProps): ReactNode {
+  const { locale } = useServices();
+  const today = useToday();
+  const content = useCollectionContent(collection.id);
+  const { pendingCount } = useSyncStatus(collection.id);
+  const dueItems = useMemo(
+    () => (content ? listDueItems(content, today) : []),
+    [content, today],
+  );
+  const overdueCount = dueItems.filter(
+    ({ status }) => status === 'overdue',
+  ).length;
+  const notes = [
+    { count: overdueCount, label: 'overdue', color: 'destructive' },
+    {
+      count: dueItems.length - overdueCount,
+      label: 'due soon',
+      color: 'warning',
+    },
+    { count: pendingCount, label: 'pending', color: 'warning' },
+  ] as const;
+
+  return (
+    <Row
+      chevron
+      title={collection.name}
+      leading={
+        <CoverTile
+          photoIds={content ? getCoverPhotoIds(content, null) : []}
+          icon={resolveIcon(collection.icon)}
+          tint={collection.color}
+        />
+      }
+      subtitle={
+        <>
+          {formatQuantity(collection.itemCount, 'item', locale)}
+          {collection.isPublic && ' · Public'}
+          {notes
+            .filter(({ count }) => count > 0)
+            .map(({ count, label, color }) => (
+              <Text key={label} variant="subtitle" color="secondaryText">
+                {' · '}
+                <Text variant="subtitle" color={color}>
+                  {`${formatCount(count, locale)} ${label}`}
+                </Text>
+              </Text>
+            ))}
+        </>
+      }
+      trailing={
+        <>
+          {collection.role && <RoleBadge role={collection.role} />}
+          <SyncIcon collectionId={collection.id} />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

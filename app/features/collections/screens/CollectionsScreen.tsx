@@ -1,0 +1,157 @@
+import type { ReactNode } from 'react';
+
+import {
+  ActionRow,
+  Banner,
+  Card,
+  ErrorState,
+  IconButton,
+  Screen,
+  SkeletonRows,
+} from '@app/components';
+import { OfflineBanner } from '@app/features/sync/components';
+import {
+  useCollectionListLoadState,
+  useCollections,
+  useIsOnline,
+  useRefresh,
+  useSyncStatus,
+} from '@app/features/sync/hooks';
+import type { ScreenProps } from '@app/navigation/types';
+import { useServices } from '@app/services';
+import type { Collection } from '@data/model';
+import { formatQuantity } from '@data/numbers';
+
+import { CollectionRow } from '../components/CollectionRow';
+import { FirstCollectionGuide } from '../components/FirstCollectionGuide';
+
+export function CollectionsScreen({
+  navigation,
+}: ScreenProps<'Collections'>): ReactNode {
+  const { locale } = useServices();
+  const collections = useCollections();
+  const { status } = useCollectionListLoadState();
+  const isOnline = useIsOnline();
+  const { notSavedCount } = useSyncStatus();
+  const { isRefreshing, refresh } = useRefresh();
+  const hasCollections = collections.length > 0;
+
+  const openEditor = (templateId?: string): void =>
+    navigation.navigate('CollectionEditor', { templateId });
+  const openImport = (): void => navigation.navigate('Import', {});
+  const openRestore = (): void => navigation.navigate('Restore');
+
+  function renderSection(
+    title: string,
+    sectionCollections: Collection[],
+  ): ReactNode {
+    return (
+      sectionCollections.length > 0 && (
+        <Card title={title}>
+          {sectionCollections.map(collection => (
+            <CollectionRow
+              key={collection.id}
+              collection={collection}
+              onPress={() =>
+                navigation.navigate('Container', {
+                  collectionId: collection.id,
+                  containerId: null,
+                })
+              }
+            />
+          ))}
+        </Card>
+      )
+    );
+  }
+
+  function renderContent(): ReactNode {
+    if (hasCollections) {
+      return (
+        <>
+          {renderSection(
+            'Yours',
+            collections.filter(({ role }) => role === 'OWNER'),
+          )}
+          {renderSection(
+            'Shared with you',
+            collections.filter(({ role }) => role !== 'OWNER'),
+          )}
+          <Card>
+            <ActionRow
+              icon="table-arrow-down"
+              title="Import a spreadsheet"
+              onPress={openImport}
+            />
+            <ActionRow
+              icon="backup-restore"
+              title="Restore a backup"
+              onPress={openRestore}
+            />
+          </Card>
+        </>
+      );
+    }
+    if (isOnline && status === 'loading') {
+      return <SkeletonRows />;
+    }
+    if (isOnline && status === 'error') {
+      return (
+        <ErrorState
+          title="Couldn't load your collections"
+          message="Check your connection and try again."
+          onRetry={() => void refresh()}
+        />
+      );
+    }
+    return (
+      <FirstCollectionGuide
+        onCreate={openEditor}
+        onImport={openImport}
+        onRestore={openRestore}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Collections"
+      titleMode="large"
+      refreshing={isRefreshing}
+      onRefresh={() => void refresh()}
+      actions={
+        <>
+          {hasCollections && (
+            <IconButton
+              icon="qrcode-scan"
+              label="Scan a label"
+              size={23}
+              onPress={() => navigation.navigate('Scanner')}
+            />
+          )}
+          <IconButton
+            icon="plus"
+            label="New collection"
+            size={28}
+            onPress={openEditor}
+          />
+        </>
+      }
+    >
+      <OfflineBanner />
+      {notSavedCount > 0 && (
+        <Banner
+          icon="cloud-alert-outline"
+          tone="destructive"
+          message={`${formatQuantity(notSavedCount, 'change', locale)} not saved.`}
+          action={{
+            title: 'Review',
+            onPress: () => navigation.navigate('NotSaved'),
+          }}
+        />
+      )}
+
+      {renderContent()}
+    </Screen>
+  );
+}

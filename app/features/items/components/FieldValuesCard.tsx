@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import { Card, FieldInputRow, SuggestionRow } from '@app/components';
+import { listFields } from '@data/fields';
+import type { CollectionContent, Field } from '@data/model';
+import type { ItemForm, ValidItemForm } from '@data/schemas/item';
+import { suggestValues } from '@data/suggestions';
+
+interface FieldValuesCardProps {
+  control: Control<ItemForm, unknown, ValidItemForm>;
+  content: CollectionContent;
+  onFocusField: (fieldId: string) => void;
+}
+
+export function FieldValuesCard({
+  control,
+  content,
+  onFocusField,
+}: FieldValuesCardProps): ReactNode {
+  // Not cleared on blur: the rows below would move while the user is tapping one.
+  const [activeFieldId, setActiveFieldId] = useState<string>();
+  const fields = listFields(content.fields);
+  if (fields.length === 0) {
+    return null;
+  }
+  return (
+    <Card title="Details">
+      {fields.map((field, index) => {
+        const nextField = fields[index + 1];
+        return (
+          <FieldValueInput
+            key={field.id}
+            control={control}
+            content={content}
+            field={field}
+            isActive={field.id === activeFieldId}
+            onFocus={() => setActiveFieldId(field.id)}
+            onNext={nextField && (() => onFocusField(nextField.id))}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+interface FieldValueInputProps extends Omit<
+  FieldValuesCardProps,
+  'onFocusField'
+> {
+  field: Field;
+  isActive: boolean;
+  onFocus: () => void;
+  onNext: (() => void) | undefined;
+}
+
+function FieldValueInput({
+  control,
+  content,
+  field,
+  isActive,
+  onFocus,
+  onNext,
+}: FieldValueInputProps): ReactNode {
+  const {
+    field: { ref, value = '', onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: `values.${field.id}` });
+  return (
+    <>
+      <FieldInputRow
+        ref={ref}
+        field={field}
+        value={value}
+        error={fieldState.error?.message}
+        returnKeyType={onNext ? 'next' : 'done'}
+        submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        onSubmitEditing={onNext}
+      />
+      {isActive && field.type === 'string' && (
+        <SuggestionRow
+          suggestions={suggestValues(content, field.id, value)}
+          onSelect={onChange}
+        />
+      )}
+    </>
+  );
+}
