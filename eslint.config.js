@@ -81,7 +81,10 @@ module.exports = defineConfig(
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: globals.node },
+    languageOptions: {
+      globals: globals.node,
+      parserOptions: { ecmaFeatures: { jsx: true } },
+    },
   },
   {
     files: ['dev/testing/jest/*.js'],
@@ -117,7 +120,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['index.js', '{app,data}/**/*.{ts,tsx}'],
+    files: ['{app,data}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       ...HERMES_RULES,

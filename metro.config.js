@@ -1,3 +1,8 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const { BUILD_SETTING_NAMES } = require('./buildSettings');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Cached modules contain the inlined settings.
+  cacheVersion: BUILD_SETTING_NAMES.map(name => process.env[name]).join(),
+});

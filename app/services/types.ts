@@ -149,7 +149,7 @@ export interface UploadResponse {
 }
 
 /**
- * Files are addressed by `file:` URIs. The directory URIs have no trailing
+ * Files are addressed by percent-encoded `file:` URIs. The directory URIs have no trailing
  * slash and can change between launches, so store only relative paths.
  * A write creates missing parent directories and replaces an existing file.
  */

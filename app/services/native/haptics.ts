@@ -1,0 +1,14 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '../types';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  impact: 'impactMedium',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+} as const;
+
+export const haptics: Haptics = {
+  playEffect: effect => trigger(FEEDBACK_TYPES[effect]),
+};
