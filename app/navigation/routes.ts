@@ -13,7 +13,7 @@ import { syncRoutes } from '@app/features/sync/routes';
 import { transferRoutes } from '@app/features/transfer/routes';
 import type { Presentation, Route } from '@app/navigation/types';
 
-const routes: Route[] = [
+export const routes: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...browseRoutes,

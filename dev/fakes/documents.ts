@@ -1,6 +1,6 @@
 import type { DocumentPicker, Files, Sharing } from '@app/services/types';
 
-import { createTemporaryUri } from './temporaryUri';
+import { createTemporaryUri, getFileName } from './fileUris';
 
 export interface FakeDocument {
   name: string;
@@ -43,7 +43,7 @@ export function createFakeSharing(files: Files): FakeSharing {
   return {
     sharedFiles,
     async shareFile({ uri, mimeType }) {
-      const name = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+      const name = getFileName(uri);
       sharedFiles.push({ name, mimeType, bytes: await files.readBytes(uri) });
     },
   };

@@ -6,8 +6,8 @@ import type {
   PhotoPickResult,
 } from '@app/services/types';
 
+import { createTemporaryUri } from './fileUris';
 import type { FakePermissions, PermissionName } from './permissions';
-import { createTemporaryUri } from './temporaryUri';
 
 export interface FakePhoto {
   bytes: Uint8Array;

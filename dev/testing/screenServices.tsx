@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import { useEffect } from 'react';
 import { TextInput, View } from 'react-native';
 
-import type {
-  CachedImageProps,
-  DatePickerProps,
-  ScannerViewProps,
-} from '@app/services/types';
+import type { CachedImageProps, DatePickerProps } from '@app/services/types';
 import type { FakeServiceOptions, FakeServices } from '@dev/fakes';
 import { createFakeServices } from '@dev/fakes';
+import { createScannerView } from '@dev/fakes/scannerView';
 
 /** Found by its label or by `getByTestId(source.uri)`; fires `load` and `error`. */
 function TestImage({ source, ...props }: CachedImageProps): ReactElement {
@@ -41,16 +37,13 @@ export function createScreenServices(
   options?: FakeServiceOptions,
 ): FakeServices {
   const services = createFakeServices(options);
-
-  function TestScannerView({ onScan, style }: ScannerViewProps): ReactElement {
-    useEffect(() => services.scanner.codes.subscribe(onScan), [onScan]);
-    return <View testID="scanner" style={style} />;
-  }
-
   return {
     ...services,
     DatePicker: TestDatePicker,
     images: { ...services.images, CachedImage: TestImage },
-    scanner: { ...services.scanner, ScannerView: TestScannerView },
+    scanner: {
+      ...services.scanner,
+      ScannerView: createScannerView(services.scanner),
+    },
   };
 }

@@ -1,0 +1,2 @@
+export { buildServer } from './serverProcess';
+export { startTestBackend, type TestBackend } from './testBackend';
