@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from './e2e/support/baseConfig';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: 'e2e',
+  testIgnore: 'screenshots/**',
+});
