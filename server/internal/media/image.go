@@ -4,7 +4,6 @@ package media
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"image"
 	"image/color"
@@ -34,13 +33,6 @@ const (
 	decodePixelBudget = 32_000_000
 	// minDecodeWeight bounds the number of small images decoded at one time.
 	minDecodeWeight = decodePixelBudget / 8
-)
-
-// Errors for an image that is refused.
-var (
-	ErrFileTooLarge     = fmt.Errorf("file exceeds %d bytes", MaxFileBytes)
-	ErrTooManyPixels    = fmt.Errorf("image exceeds %d pixels", MaxPixelCount)
-	ErrUnsupportedImage = errors.New("file is not a valid JPEG, PNG or WebP image")
 )
 
 // Image is an upright photo without metadata, with its square thumbnail.

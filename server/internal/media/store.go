@@ -30,12 +30,6 @@ const (
 // shardPrefixLength spreads the files over 4,096 directories.
 const shardPrefixLength = 3
 
-// Errors of a Store.
-var (
-	ErrFileMissing        = errors.New("media file does not exist")
-	ErrStorageUnavailable = errors.New("media storage is unavailable")
-)
-
 // Store keeps image files in a directory or an S3-compatible bucket.
 type Store struct {
 	bucket *blob.Bucket

@@ -1,0 +1,50 @@
+package media
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"syscall"
+
+	"stowbook.app/server/internal/apierror"
+	"stowbook.app/server/internal/contract"
+)
+
+// Errors for an image that is refused.
+var (
+	ErrFileTooLarge     = fmt.Errorf("file exceeds %d bytes", MaxFileBytes)
+	ErrTooManyPixels    = fmt.Errorf("image exceeds %d pixels", MaxPixelCount)
+	ErrUnsupportedImage = errors.New("file is not a valid JPEG, PNG or WebP image")
+)
+
+// Errors of file storage.
+var (
+	ErrFileMissing        = errors.New("media file does not exist")
+	ErrStorageUnavailable = errors.New("media storage is unavailable")
+)
+
+// ToAPIError returns the API's form of an error of this package, and any other error unchanged.
+func ToAPIError(ctx context.Context, err error) error {
+	switch {
+	case errors.Is(err, ErrFileTooLarge):
+		return apierror.PayloadTooLarge(fmt.Sprintf("A photo can be up to %d MB.", MaxFileBytes>>20))
+	case errors.Is(err, ErrTooManyPixels):
+		return apierror.PayloadTooLarge(fmt.Sprintf("A photo can have up to %d megapixels.", MaxPixelCount/1_000_000))
+	case errors.Is(err, ErrUnsupportedImage):
+		return apierror.New(http.StatusUnsupportedMediaType, contract.ErrorCodeUnsupportedMediaType,
+			"This file is not a JPEG, PNG or WebP image.")
+	case errors.Is(err, ErrFileMissing):
+		slog.WarnContext(ctx, "media file is missing", "error", err)
+		return apierror.NotFound()
+	case errors.Is(err, ErrStorageUnavailable):
+		slog.ErrorContext(ctx, "media storage failed", "error", err)
+		if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG) {
+			return apierror.New(http.StatusInsufficientStorage, contract.ErrorCodeStorageFull, "The server is out of space.")
+		}
+		return apierror.Unavailable()
+	default:
+		return err
+	}
+}

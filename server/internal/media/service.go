@@ -1,0 +1,66 @@
+package media
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gocloud.dev/blob"
+	"gorm.io/gorm"
+
+	"stowbook.app/server/internal/apierror"
+	"stowbook.app/server/internal/collection"
+)
+
+// MaxPhotoCount limits the photos of one item.
+const MaxPhotoCount = 10
+
+// Service adds photos to items, serves them and deletes their files.
+type Service struct {
+	db          *gorm.DB
+	collections *collection.Store
+	store       *Store
+	processor   *Processor
+}
+
+// NewService returns a Service. A process needs exactly one, because it bounds decoding memory.
+func NewService(db *gorm.DB, collections *collection.Store, store *Store) *Service {
+	return &Service{db: db, collections: collections, store: store, processor: NewProcessor()}
+}
+
+// OpenPhoto returns a reader of the photo for a user who can see its item. The caller closes it.
+func (s *Service) OpenPhoto(ctx context.Context, userID, publicID uuid.UUID, size Size) (*blob.Reader, error) {
+	db := s.db.WithContext(ctx)
+	var photo struct {
+		CollectionID  uuid.UUID
+		FileID        uuid.UUID
+		IsItemDeleted bool
+	}
+	result := db.Raw(`
+		SELECT p.collection_id, p.file_id, i.deleted_at IS NOT NULL AS is_item_deleted
+		FROM photos p JOIN items i ON i.id = p.item_id
+		WHERE p.id = ? AND p.deleted_at IS NULL`, publicID).Scan(&photo)
+	if result.Error != nil {
+		return nil, fmt.Errorf("read photo %s: %w", publicID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil, apierror.NotFound()
+	}
+
+	access, err := collection.GetAccess(db, photo.CollectionID, userID)
+	if err != nil {
+		return nil, err
+	}
+	// Only members see the trash.
+	if access.Role == collection.NoRole && (!access.IsPublic || photo.IsItemDeleted) {
+		return nil, apierror.NotFound()
+	}
+
+	reader, err := s.store.OpenFile(ctx, photo.FileID, size)
+	return reader, ToAPIError(ctx, err)
+}
+
+// OpenFile returns a reader of a full-size file, without an access check. The caller closes it.
+func (s *Service) OpenFile(ctx context.Context, fileID uuid.UUID) (*blob.Reader, error) {
+	return s.store.OpenFile(ctx, fileID, SizeFull)
+}
