@@ -461,7 +461,7 @@ paths:
           description: The photo.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Photo' }
+              schema: { $ref: '#/components/schemas/UploadedPhoto' }
         default: { $ref: '#/components/responses/Error' }
   /media/{publicId}:
     parameters:
@@ -505,6 +505,10 @@ paths:
     post:
       operationId: restoreBackup
       summary: Restore a backup as a new private collection
+      description: |
+        Creates everything or nothing. Fails with 400 `validation_failed` naming `file` when the
+        archive is foreign, damaged, newer or holds an invalid row, and with 413 `payload_too_large`.
+        Once the file has arrived, the restore continues even if the client disconnects.
       x-skip-body-validation: true
       requestBody:
         required: true
@@ -1203,12 +1207,22 @@ components:
         publicId: { type: string, format: uuid }
         order: { type: integer }
         file: { type: string, format: binary }
+    UploadedPhoto:
+      allOf:
+        - $ref: '#/components/schemas/Photo'
+        - type: object
+          required: [version]
+          properties:
+            version:
+              description: A pull that reaches this collection version includes the upload.
+              type: integer
+              format: int64
     BackupUpload:
       type: object
       required: [file]
       properties:
         id:
-          description: The ID of the new collection. With it, a repeated request makes no duplicate.
+          description: The ID of the new collection, sent before `file`. With it, a repeated request makes no duplicate.
           type: string
           format: uuid
         file: { type: string, format: binary }

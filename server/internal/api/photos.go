@@ -42,7 +42,7 @@ func (s *Server) GetMedia(ctx context.Context, request contract.GetMediaRequestO
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetMedia200ImagejpegResponse{
+	return contract.GetMedia200ImageJpegResponse{
 		Body:          file,
 		ContentLength: file.Size(),
 		Headers:       contract.GetMedia200ResponseHeaders{CacheControl: mediaCacheControl},

@@ -15,9 +15,11 @@ import (
 
 	"stowbook.app/server/internal/account"
 	"stowbook.app/server/internal/auth"
+	"stowbook.app/server/internal/backup"
 	"stowbook.app/server/internal/collection"
 	"stowbook.app/server/internal/contract"
 	"stowbook.app/server/internal/explore"
+	"stowbook.app/server/internal/media"
 	"stowbook.app/server/internal/ratelimit"
 	"stowbook.app/server/internal/realtime"
 	"stowbook.app/server/internal/sharing"
@@ -35,6 +37,8 @@ type Server struct {
 	AccountDeleter *account.Deleter
 	Sharing        *sharing.Service
 	Explore        *explore.Service
+	Photos         *media.Service
+	Backups        *backup.Service
 	Hub            *realtime.Hub
 
 	CheckHealth    func(ctx context.Context) (contract.HealthStatus, error)

@@ -11,9 +11,11 @@ import (
 	"stowbook.app/server/internal/account"
 	"stowbook.app/server/internal/api"
 	"stowbook.app/server/internal/auth"
+	"stowbook.app/server/internal/backup"
 	"stowbook.app/server/internal/collection"
 	"stowbook.app/server/internal/explore"
 	"stowbook.app/server/internal/mail"
+	"stowbook.app/server/internal/media"
 	"stowbook.app/server/internal/ratelimit"
 	"stowbook.app/server/internal/realtime"
 	"stowbook.app/server/internal/sharing"
@@ -34,6 +36,12 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 	})
 	collections := collection.NewStore(a.db, a.broker)
 	shares := sharing.NewService(a.db, collections, outbox, a.broker, limits)
+	files, err := a.openMediaStore(ctx)
+	if err != nil {
+		return nil, err
+	}
+	a.closers = append(a.closers, files.Close)
+	photos := media.NewService(a.db, collections, files)
 	a.hub = a.buildHub(accounts, collections)
 
 	server := &api.Server{
@@ -42,6 +50,8 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 		AccountDeleter: account.NewDeleter(a.db, collections, a.broker),
 		Sharing:        shares,
 		Explore:        explore.NewService(a.db),
+		Photos:         photos,
+		Backups:        backup.NewService(a.db, a.broker, photos, a.config.MaxBackupBytes),
 		Hub:            a.hub,
 
 		CheckHealth:    a.checkHealth,
@@ -51,6 +61,7 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 	}
 	a.Jobs = []worker.Job{
 		outbox.DeliveryJob(),
+		{Name: "media:delete-unreferenced", Interval: time.Minute, Run: photos.DeleteUnreferencedFiles},
 		{Name: "auth:delete-expired", Interval: 10 * time.Minute, Run: accounts.DeleteExpired},
 		{Name: "invites:expire", Interval: 10 * time.Minute, Run: shares.ExpireInvites},
 	}
@@ -63,6 +74,13 @@ func (a *App) buildOutbox() (*mail.Outbox, error) {
 		return nil, err
 	}
 	return mail.NewOutbox(a.db, sender, a.worker, a.deriveKey("mail outbox"), a.config.MailRetryInterval, a.logger)
+}
+
+func (a *App) openMediaStore(ctx context.Context) (*media.Store, error) {
+	if a.config.MediaBucketURL != "" {
+		return media.OpenBucketStore(ctx, a.config.MediaBucketURL)
+	}
+	return media.OpenDirectoryStore(a.config.MediaDirectory)
 }
 
 func (a *App) buildHub(accounts *auth.Service, collections *collection.Store) *realtime.Hub {

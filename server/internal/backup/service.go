@@ -12,7 +12,7 @@ import (
 const (
 	maxActiveExports  = 16
 	maxActiveRestores = 4
-	maxActivePerUser = 2
+	maxActivePerUser  = 2
 )
 
 // Service exports and restores collections.

@@ -10,13 +10,23 @@ import (
 
 	"stowbook.app/server/internal/apierror"
 	"stowbook.app/server/internal/collection"
+	"stowbook.app/server/internal/concurrency"
 )
 
 // MaxPhotoCount limits the photos of one item.
 const MaxPhotoCount = 10
 
+// Each active upload holds up to MaxFileBytes in memory.
+const (
+	maxActiveUploads        = 24
+	maxActiveUploadsPerUser = 8
+)
+
 // Service adds photos to items, serves them and deletes their files.
 type Service struct {
+	// Uploads must admit an upload before its body is read.
+	Uploads *concurrency.Limiter
+
 	db          *gorm.DB
 	collections *collection.Store
 	store       *Store
@@ -25,7 +35,13 @@ type Service struct {
 
 // NewService returns a Service. A process needs exactly one, because it bounds decoding memory.
 func NewService(db *gorm.DB, collections *collection.Store, store *Store) *Service {
-	return &Service{db: db, collections: collections, store: store, processor: NewProcessor()}
+	return &Service{
+		Uploads:     concurrency.NewLimiter(maxActiveUploads, maxActiveUploadsPerUser),
+		db:          db,
+		collections: collections,
+		store:       store,
+		processor:   NewProcessor(),
+	}
 }
 
 // OpenPhoto returns a reader of the photo for a user who can see its item. The caller closes it.

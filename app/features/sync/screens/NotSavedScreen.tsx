@@ -12,6 +12,7 @@ import {
   Text,
   useDialogs,
 } from '@app/components';
+import { FailedPhotoList } from '@app/features/photos/components';
 import { useSubmission } from '@app/hooks/useSubmission';
 import type { ScreenProps } from '@app/navigation/types';
 import { useAppSelector } from '@app/redux/hooks';
@@ -81,6 +82,7 @@ export function NotSavedScreen({
               keep, then discard them.
             </Text>
           )}
+          <FailedPhotoList />
         </>
       }
       list={{
