@@ -6,6 +6,7 @@ import { ButtonStack, Sheet, type SheetProps } from '@app/components';
 interface FormSheetProps extends Omit<SheetProps, 'size' | 'footer'> {
   /** They follow the inputs, because a footer would be under the keyboard. */
   buttons: ReactNode;
+  afterButtons?: ReactNode;
 }
 
 /** Leaves room under the focused input for its error and the first button. */
@@ -13,6 +14,7 @@ const KEYBOARD_GAP = 120;
 
 export function FormSheet({
   buttons,
+  afterButtons,
   children,
   ...sheetProps
 }: FormSheetProps): ReactNode {
@@ -24,6 +26,7 @@ export function FormSheet({
       >
         {children}
         <ButtonStack>{buttons}</ButtonStack>
+{afterButtons}
       </KeyboardAwareScrollView>
     </Sheet>
   );

@@ -1,0 +1,61 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, CardFooter, EmptyState, Text } from '@app/components';
+import { useServices } from '@app/services';
+import { listContainerItems, listItemsWithin } from '@data/itemIndex';
+import type { CollectionContent } from '@data/model';
+import { formatQuantity } from '@data/numbers';
+import { hasRole } from '@data/roles';
+import { listChildren } from '@data/tree';
+
+import { describeTotals } from '../itemText';
+
+interface ContainerFooterProps {
+  content: CollectionContent;
+  containerId: string | null;
+}
+
+/** The count and totals of a container with its descendants, or its empty state. */
+export function ContainerFooter({ content, containerId }: ContainerFooterProps): ReactNode {
+  const { locale } = useServices();
+  const itemsWithin = useMemo(() => listItemsWithin(content, containerId), [containerId, content]);
+  const totalTexts = useMemo(
+    () => describeTotals(itemsWithin, content.fields, locale),
+    [content.fields, itemsWithin, locale],
+  );
+  const { collection, containers } = content;
+  const ownItemCount = listContainerItems(content, containerId).length;
+
+  if (itemsWithin.length === 0) {
+    const hasChildren = listChildren(containers, containerId).length > 0;
+    const writerMessage = hasChildren
+      ? 'Add an item here, or open a container and add it there.'
+      : 'Add your first item, or make containers to sort things into.';
+    return (
+      <EmptyState
+        icon="cube-outline"
+        tint={collection.color}
+        title="No items yet"
+        message={hasRole(collection.role, 'WRITE') ? writerMessage : 'Items show here as soon as someone adds them.'}
+      />
+    );
+  }
+
+  const countText = formatQuantity(itemsWithin.length, 'item', locale);
+  const scopeText = ownItemCount === itemsWithin.length ? countText : `${countText} in total`;
+  return (
+    <>
+      {ownItemCount === 0 && (
+        <Card padded style={styles.notice}>
+          <Text variant="callout" color="secondaryText">
+            Every item is in one of the containers above.
+          </Text>
+        </Card>
+      )}
+      <CardFooter>{[scopeText, ...totalTexts].join(' · ')}</CardFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: 0 } });

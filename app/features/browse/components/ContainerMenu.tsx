@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, type MenuAction, MenuRow, Sheet } from '@app/components';
+import type { StackNavigation } from '@app/navigation/types';
+import { listDueDateFields } from '@data/dueDates';
+import type { CollectionContent } from '@data/model';
+import { getContainerName } from '@data/paths';
+import { hasRole } from '@data/roles';
+
+import { ToolButton } from './ToolButton';
+
+interface ContainerMenuProps {
+  content: CollectionContent;
+  containerId: string | null;
+  /** What can be done to this container and its list. */
+  actions: readonly (MenuAction | false)[];
+  onClose: () => void;
+}
+
+/** Returns the screens of the collection that the user's role allows. */
+function listDestinations(
+  navigation: StackNavigation,
+  { collection, fields }: CollectionContent,
+  containerId: string | null,
+): (MenuAction | false)[] {
+  const params = { collectionId: collection.id };
+  const containerParams = { ...params, containerId };
+  const isMember = hasRole(collection.role, 'READ');
+  const canEdit = hasRole(collection.role, 'WRITE');
+  return [
+    { title: 'All items', icon: 'format-list-text', onPress: () => navigation.navigate('AllItems', params) },
+    { title: 'Summary', icon: 'chart-bar', onPress: () => navigation.navigate('Summary', containerParams) },
+    listDueDateFields(fields).length > 0 && { title: 'Due', icon: 'calendar-clock-outline', onPress: () => navigation.navigate('DueItems', params) },
+    { title: 'Tags', icon: 'tag-outline', onPress: () => navigation.navigate('Tags', params) },
+    isMember && { title: 'Labels', icon: 'qrcode', onPress: () => navigation.navigate('Labels', containerParams) },
+    canEdit && { title: 'Import', icon: 'tray-arrow-down', onPress: () => navigation.navigate('Import', params) },
+    isMember && { title: 'Export', icon: 'tray-arrow-up', onPress: () => navigation.navigate('Export', containerParams) },
+    canEdit && { title: 'Trash', icon: 'delete-restore', onPress: () => navigation.navigate('Trash', params) },
+    isMember && { title: 'Activity', icon: 'history', onPress: () => navigation.navigate('Activity', params) },
+    isMember && { title: 'Members', icon: 'account-multiple-outline', onPress: () => navigation.navigate('Members', params) },
+    hasRole(collection.role, 'ADMIN') && { title: 'Settings', icon: 'cog-outline', onPress: () => navigation.navigate('CollectionSettings', params) },
+  ];
+}
+
+/** The container's own actions as rows, above a grid of the collection's other screens. */
+export function ContainerMenu({ content, containerId, actions, onClose }: ContainerMenuProps): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const rowActions = actions.filter(action => action !== false);
+  const destinations = listDestinations(navigation, content, containerId).filter(
+    destination => destination !== false,
+  );
+
+  function runAction(action: MenuAction): void {
+    onClose();
+    action.onPress();
+  }
+
+  return (
+    <Sheet title={getContainerName(content, containerId)} onClose={onClose}>
+      {rowActions.length > 0 && (
+        <Card style={styles.card}>
+          {rowActions.map(action => (
+            <MenuRow key={action.title} action={action} onClose={onClose} />
+          ))}
+        </Card>
+      )}
+      <Card style={styles.card}>
+        <View style={styles.grid}>
+          {destinations.map(destination => (
+            <ToolButton
+              key={destination.title}
+              {...destination}
+              onPress={() => runAction(destination)}
+              style={styles.cell}
+            />
+          ))}
+        </View>
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 16 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: 6 },
+  cell: { flexGrow: 0, flexBasis: '25%' },
+});

@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip, ChipGroup, useDialogs } from '@app/components';
+import { useServices } from '@app/services';
+import { metrics } from '@app/theme';
+import { listFields } from '@data/fields';
+import type { ItemFilter } from '@data/filters';
+import type { CollectionContent, Field, Item } from '@data/model';
+import { countTags } from '@data/tags';
+
+import { useSheet } from '../hooks/useSheet';
+import { FIELD_TYPE_ICONS } from '../icons';
+import { describeFilter } from '../itemText';
+import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';
+import { TagFilterSheet } from './TagFilterSheet';
+
+export interface Criteria {
+  tags: readonly string[];
+  filters: readonly ItemFilter[];
+}
+
+interface FilterBarProps {
+  content: CollectionContent;
+  /** The current results. Only their tags are offered, so that no chip leads to an empty list. */
+  items: readonly Item[];
+  criteria: Criteria;
+  onChange: (criteria: Criteria) => void;
+}
+
+const TAG_CHIP_COUNT = 12;
+
+/** A field has at most one filter. */
+function getFilterKey(filter: ItemFilter): string {
+  return filter.type === 'incomplete' ? filter.type : filter.fieldId;
+}
+
+/** One line of chips: the field filters, the chosen tags, and the tags that narrow the results further. */
+export function FilterBar({ content, items, criteria, onChange }: FilterBarProps): ReactNode {
+  const { locale } = useServices();
+  const { showMenu } = useDialogs();
+  const [sheet, openSheet] = useSheet();
+  const { tags, filters } = criteria;
+  const fields = listFields(content.fields);
+  const otherTags = countTags(items).filter(({ tag }) => !tags.includes(tag));
+  const chipTags = tags.concat(otherTags.slice(0, TAG_CHIP_COUNT).map(({ tag }) => tag));
+
+  function listOtherFilters(filter: ItemFilter): ItemFilter[] {
+    return filters.filter(other => getFilterKey(other) !== getFilterKey(filter));
+  }
+
+  function addFilter(filter: ItemFilter): void {
+    onChange({ tags, filters: [...listOtherFilters(filter), filter] });
+  }
+
+  function toggleTag(tag: string): void {
+    const nextTags = tags.includes(tag) ? tags.filter(other => other !== tag) : [...tags, tag];
+    onChange({ tags: nextTags, filters });
+  }
+
+  function openFilterSheet(field: Field): void {
+    const FilterSheet = field.type === 'string' ? ValueFilterSheet : RangeFilterSheet;
+    openSheet(close => (
+      <FilterSheet
+        content={content}
+        field={field}
+        onApply={filter => {
+          close();
+          addFilter(filter);
+        }}
+        onClose={close}
+      />
+    ));
+  }
+
+  function showFilterMenu(): void {
+    showMenu({
+      title: 'Filter by',
+      actions: [
+        ...fields.map(field => ({
+          title: field.label,
+          icon: FIELD_TYPE_ICONS[field.type],
+          onPress: () => openFilterSheet(field),
+        })),
+        fields.some(field => field.mandatory) && {
+          title: 'Incomplete items',
+          subtitle: 'Missing a mandatory value',
+          icon: 'alert-circle-outline',
+          onPress: () => addFilter({ type: 'incomplete' }),
+        },
+      ],
+    });
+  }
+
+  function openTagSheet(): void {
+    openSheet(close => (
+      <TagFilterSheet tagCounts={otherTags} onSelect={toggleTag} onClose={close} />
+    ));
+  }
+
+  return (
+    <>
+      {/* A chosen tag moves to the start, so a new key scrolls there. */}
+      <ChipGroup key={tags.length} scrollable style={styles.chips}>
+        {fields.length > 0 && <Chip label="Filter" icon="filter-variant" onPress={showFilterMenu} />}
+        {filters.map(filter => {
+          const label = describeFilter(filter, content.fields, locale);
+          const removeFilter = (): void => onChange({ tags, filters: listOtherFilters(filter) });
+          return label && <Chip key={getFilterKey(filter)} label={label} onRemove={removeFilter} />;
+        })}
+        {chipTags.map(tag => (
+          <Chip key={tag} label={tag} isSelected={tags.includes(tag)} onPress={() => toggleTag(tag)} />
+        ))}
+        {otherTags.length > TAG_CHIP_COUNT && (
+          <Chip label="More tags" icon="tag-outline" onPress={openTagSheet} />
+        )}
+      </ChipGroup>
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: metrics.margin },
+});

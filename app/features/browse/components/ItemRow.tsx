@@ -1,0 +1,161 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row, Text } from '@app/components';
+import { ItemThumbnail } from '@app/features/photos/components';
+import { useServices } from '@app/services';
+import { splitCountField } from '@data/counts';
+import { formatRowValues } from '@data/formatting';
+import { findSnippet } from '@data/highlights';
+import type { Field, Item, RowsById } from '@data/model';
+
+import { CountStepper } from './CountStepper';
+import { HighlightedText, TextSegments } from './HighlightedText';
+import { ItemBadges } from './ItemBadges';
+import { SelectionMark } from './SelectionMark';
+
+export interface ItemRowProps {
+  item: Item;
+  fields: RowsById<Field>;
+  /** The item's collection, when the user may edit it. A count then gets a stepper. */
+  editableCollectionId?: string;
+  /** The container path, for a list that spans containers. */
+  path?: string;
+  /** Search terms to highlight, from `parseQuery`. */
+  terms?: readonly string[];
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  onPress?: (item: Item) => void;
+  onLongPress?: (item: Item) => void;
+}
+
+/** The lines under the name: the text that matched a search, the list-visible values, and the path. */
+function ItemDetails({
+  item,
+  fields,
+  path,
+  terms,
+  valuesText,
+}: Pick<ItemRowProps, 'item' | 'fields' | 'path' | 'terms'> & {
+  valuesText: string;
+}): ReactNode {
+  const snippet = terms?.length ? findSnippet(item, fields, terms) : undefined;
+  const snippetText = snippet?.segments.map(({ text }) => text).join('');
+  const isMatchInValues =
+    snippetText !== undefined && valuesText.includes(snippetText);
+  return (
+    <>
+      {snippet && !isMatchInValues && (
+        <Text variant="subtitle" color="secondaryText" numberOfLines={2}>
+          {snippet.field && `${snippet.field.label}: `}
+          <TextSegments segments={snippet.segments} />
+        </Text>
+      )}
+      {valuesText !== '' && (
+        <Text variant="subtitle" color="secondaryText" numberOfLines={3}>
+          <HighlightedText
+            text={valuesText}
+            terms={isMatchInValues ? terms : undefined}
+          />
+        </Text>
+      )}
+      {path !== undefined && (
+        <Text variant="subtitle" color="secondaryText" numberOfLines={2}>
+          {path}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Memoized: with stable callbacks, an edit re-renders only the row of the edited item. */
+export const ItemRow = memo(function ItemRow({
+  item,
+  fields,
+  editableCollectionId,
+  path,
+  terms,
+  isSelected,
+  onPress,
+  onLongPress,
+}: ItemRowProps): ReactNode {
+  const { locale } = useServices();
+  const isCheckbox = isSelected !== undefined;
+  const split =
+    editableCollectionId && !isCheckbox ? splitCountField(fields) : null;
+  const { trailingText, subtitleTexts } = formatRowValues(
+    item,
+    split?.otherFields ?? fields,
+    locale,
+  );
+  // A stepper takes the right side, and the number that was there joins the subtitle.
+  const valueTexts = split ? [trailingText, ...subtitleTexts] : subtitleTexts;
+  const isRightSideFree = !split && trailingText === '';
+  const badges = <ItemBadges item={item} fields={fields} />;
+
+  return (
+    <Row
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      testID="item-row"
+      title={<HighlightedText text={item.name} terms={terms} />}
+      leading={
+        <>
+          {isCheckbox && <SelectionMark isSelected={isSelected} />}
+          <ItemThumbnail item={item} />
+        </>
+      }
+      trailing={
+        !split && (
+          <View style={styles.trailing}>
+            {isRightSideFree ? (
+              badges
+            ) : (
+              <Text weight="500" align="right" numberOfLines={2} tabular>
+                {trailingText}
+              </Text>
+            )}
+          </View>
+        )
+      }
+      accessory={
+        split &&
+        editableCollectionId && (
+          <View style={styles.stepper}>
+            <CountStepper
+              collectionId={editableCollectionId}
+              item={item}
+              field={split.countField}
+            />
+            <Text
+              aria-hidden
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.stepperLabel}
+            >
+              {split.countField.label}
+            </Text>
+          </View>
+        )
+      }
+      onPress={onPress && (() => onPress(item))}
+      onLongPress={onLongPress && (() => onLongPress(item))}
+    >
+      <ItemDetails
+        item={item}
+        fields={fields}
+        path={path}
+        terms={terms}
+        valuesText={valueTexts.filter(Boolean).join(' · ')}
+      />
+      {!isRightSideFree && badges}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { maxWidth: '45%' },
+  stepper: { alignItems: 'center', paddingBottom: 4 },
+  stepperLabel: { maxWidth: 100, marginTop: -3, fontSize: 11 },
+});

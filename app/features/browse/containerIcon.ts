@@ -1,1 +1,0 @@
-export const CONTAINER_ICON = 'package-variant';
