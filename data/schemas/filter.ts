@@ -19,7 +19,9 @@ export function createRangeSchema(
   field: Field,
   locale: string,
 ): z.ZodType<Range, RangeForm> {
-  const createBoundSchema = (label: string): ReturnType<typeof createValueSchema> =>
+  const createBoundSchema = (
+    label: string,
+  ): ReturnType<typeof createValueSchema> =>
     createValueSchema({ ...field, label, mandatory: false }, locale);
   return z
     .object({

@@ -27,7 +27,9 @@ export function describeTotals(
 /** A field's own format could round a bound, or hide a date's day. */
 function formatBound(field: Field, value: FieldValue, locale: string): string {
   return typeof value === 'number'
-    ? field.format.prefix + formatNumberInput(value, locale) + field.format.suffix
+    ? field.format.prefix +
+        formatNumberInput(value, locale) +
+        field.format.suffix
     : formatDate(value);
 }
 

@@ -3,9 +3,20 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Card, Chip, ChipGroup, FormInputRow } from '@app/components';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  FormInputRow,
+  SuggestionRow,
+} from '@app/components';
 import { useServices } from '@app/services';
-import { canHaveTag, draftTagAddition, draftTagRemoval } from '@data/edits/bulkDrafts';
+import {
+  canHaveTag,
+  draftTagAddition,
+  draftTagRemoval,
+} from '@data/edits/bulkDrafts';
 import { LIMITS } from '@data/limits';
 import { formatQuantity } from '@data/numbers';
 import { tagSchema } from '@data/schemas/item';
@@ -15,14 +26,18 @@ import { countTags } from '@data/tags';
 import { describeItems } from '../itemText';
 import type { BulkSheetProps } from './bulkSheetProps';
 import { FormSheet } from './FormSheet';
-import { SuggestionChips } from './SuggestionChips';
 
 const resolver = zodResolver(z.object({ tag: tagSchema }));
 
 const REMOVABLE_TAG_COUNT = 40;
 
 /** Adds a tag to the selected items, or removes one from them. */
-export function BulkTagSheet({ content, items, onSave, onClose }: BulkSheetProps): ReactNode {
+export function BulkTagSheet({
+  content,
+  items,
+  onSave,
+  onClose,
+}: BulkSheetProps): ReactNode {
   const { locale } = useServices();
   const { control, handleSubmit, setValue } = useForm({
     resolver,
@@ -30,7 +45,8 @@ export function BulkTagSheet({ content, items, onSave, onClose }: BulkSheetProps
   });
   const typedTag = useWatch({ control, name: 'tag' });
   const currentTags = countTags(items).slice(0, REMOVABLE_TAG_COUNT);
-  const formatItemCount = (count: number): string => formatQuantity(count, 'item', locale);
+  const formatItemCount = (count: number): string =>
+    formatQuantity(count, 'item', locale);
 
   const addTag = handleSubmit(({ tag }) => {
     const skippedCount = items.filter(item => !canHaveTag(item, tag)).length;
@@ -44,7 +60,10 @@ export function BulkTagSheet({ content, items, onSave, onClose }: BulkSheetProps
   });
 
   function removeTag(tag: string, itemCount: number): void {
-    onSave(draftTagRemoval(items, tag), `Removed “${tag}” from ${formatItemCount(itemCount)}`);
+    onSave(
+      draftTagRemoval(items, tag),
+      `Removed “${tag}” from ${formatItemCount(itemCount)}`,
+    );
   }
 
   return (
@@ -56,7 +75,11 @@ export function BulkTagSheet({ content, items, onSave, onClose }: BulkSheetProps
           <Card title="Or remove a tag" padded>
             <ChipGroup>
               {currentTags.map(({ tag, itemCount }) => (
-                <Chip key={tag} label={tag} onRemove={() => removeTag(tag, itemCount)} />
+                <Chip
+                  key={tag}
+                  label={tag}
+                  onRemove={() => removeTag(tag, itemCount)}
+                />
               ))}
             </ChipGroup>
           </Card>
@@ -75,7 +98,7 @@ export function BulkTagSheet({ content, items, onSave, onClose }: BulkSheetProps
           returnKeyType="done"
           onSubmitEditing={() => void addTag()}
         />
-        <SuggestionChips
+        <SuggestionRow
           suggestions={suggestTags(content, typedTag, [typedTag])}
           onSelect={tag => setValue('tag', tag, { shouldValidate: true })}
         />

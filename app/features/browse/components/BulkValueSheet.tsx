@@ -29,11 +29,17 @@ export function BulkValueSheet({
   const subject = describeItems(items, locale);
 
   const setValue = handleSubmit(({ value = null }) =>
-    onSave(draftValueChange(items, field.id, value), `Set ${field.label} for ${subject}`),
+    onSave(
+      draftValueChange(items, field.id, value),
+      `Set ${field.label} for ${subject}`,
+    ),
   );
 
   function clearValue(): void {
-    onSave(draftValueChange(items, field.id, null), `Cleared ${field.label} for ${subject}`);
+    onSave(
+      draftValueChange(items, field.id, null),
+      `Cleared ${field.label} for ${subject}`,
+    );
   }
 
   return (
@@ -44,7 +50,11 @@ export function BulkValueSheet({
         <>
           <Button title="Set value" onPress={() => void setValue()} />
           {!field.mandatory && (
-            <Button title="Clear value" variant="secondary" onPress={clearValue} />
+            <Button
+              title="Clear value"
+              variant="secondary"
+              onPress={clearValue}
+            />
           )}
         </>
       }

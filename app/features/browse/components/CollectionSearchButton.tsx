@@ -4,12 +4,18 @@ import type { ReactNode } from 'react';
 import { SearchButton } from '@app/components';
 import type { Collection } from '@data/model';
 
-export function CollectionSearchButton({ collection }: { collection: Collection }): ReactNode {
+export function CollectionSearchButton({
+  collection,
+}: {
+  collection: Collection;
+}): ReactNode {
   const navigation = useNavigation();
   return (
     <SearchButton
       placeholder={`Search ${collection.name}`}
-      onPress={() => navigation.navigate('Search', { collectionId: collection.id })}
+      onPress={() =>
+        navigation.navigate('Search', { collectionId: collection.id })
+      }
     />
   );
 }

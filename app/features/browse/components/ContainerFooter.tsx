@@ -17,9 +17,15 @@ interface ContainerFooterProps {
 }
 
 /** The count and totals of a container with its descendants, or its empty state. */
-export function ContainerFooter({ content, containerId }: ContainerFooterProps): ReactNode {
+export function ContainerFooter({
+  content,
+  containerId,
+}: ContainerFooterProps): ReactNode {
   const { locale } = useServices();
-  const itemsWithin = useMemo(() => listItemsWithin(content, containerId), [containerId, content]);
+  const itemsWithin = useMemo(
+    () => listItemsWithin(content, containerId),
+    [containerId, content],
+  );
   const totalTexts = useMemo(
     () => describeTotals(itemsWithin, content.fields, locale),
     [content.fields, itemsWithin, locale],
@@ -37,13 +43,18 @@ export function ContainerFooter({ content, containerId }: ContainerFooterProps):
         icon="cube-outline"
         tint={collection.color}
         title="No items yet"
-        message={hasRole(collection.role, 'WRITE') ? writerMessage : 'Items show here as soon as someone adds them.'}
+        message={
+          hasRole(collection.role, 'WRITE')
+            ? writerMessage
+            : 'Items show here as soon as someone adds them.'
+        }
       />
     );
   }
 
   const countText = formatQuantity(itemsWithin.length, 'item', locale);
-  const scopeText = ownItemCount === itemsWithin.length ? countText : `${countText} in total`;
+  const scopeText =
+    ownItemCount === itemsWithin.length ? countText : `${countText} in total`;
   return (
     <>
       {ownItemCount === 0 && (

@@ -18,35 +18,60 @@ interface ContainerHeaderProps {
 }
 
 /** Everything between a container's title and its first child. */
-export function ContainerHeader({ content, containerId }: ContainerHeaderProps): ReactNode {
+export function ContainerHeader({
+  content,
+  containerId,
+}: ContainerHeaderProps): ReactNode {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const { collection, containers } = content;
   const canEdit = hasRole(collection.role, 'WRITE');
   const hasChildren = listChildren(containers, containerId).length > 0;
-  const note = containerId === null ? collection.description : containers[containerId]?.note;
+  const note =
+    containerId === null
+      ? collection.description
+      : containers[containerId]?.note;
 
   function openEditor(): void {
-    navigation.navigate('ContainerEditor', { collectionId: collection.id, parentId: containerId });
+    navigation.navigate('ContainerEditor', {
+      collectionId: collection.id,
+      parentId: containerId,
+    });
   }
 
   return (
     <>
-      {containerId !== null && <Breadcrumb content={content} containerId={containerId} isCurrent />}
+      {containerId !== null && (
+        <Breadcrumb content={content} containerId={containerId} isCurrent />
+      )}
       {note ? (
-        <Text selectable variant="callout" color="secondaryText" style={styles.note}>
+        <Text
+          selectable
+          variant="callout"
+          color="secondaryText"
+          style={styles.note}
+        >
           {note}
         </Text>
       ) : null}
       {!isTablet && <CollectionSearchButton collection={collection} />}
       {collection.role === null && (
-        <Banner icon="earth" message={`Shared publicly by ${collection.ownerDisplayName}`} />
+        <Banner
+          icon="earth"
+          message={`Shared publicly by ${collection.ownerDisplayName}`}
+        />
       )}
       {(hasChildren || canEdit) && (
         <View style={!hasChildren && styles.emptySection}>
           <SectionHeader title="Containers" size="large">
             {canEdit && (
-              <Button title="Add container" icon="plus" variant="secondary" size="small" onPress={openEditor} />
+              <Button
+                title="Add container"
+                icon="plus"
+                variant="secondary"
+                size="small"
+                onPress={openEditor}
+              />
             )}
           </SectionHeader>
         </View>

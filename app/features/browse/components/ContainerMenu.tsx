@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, type MenuAction, MenuRow, Sheet } from '@app/components';
+import { ActionRow, Card, type MenuAction, Sheet } from '@app/components';
 import type { StackNavigation } from '@app/navigation/types';
 import { listDueDateFields } from '@data/dueDates';
 import type { CollectionContent } from '@data/model';
@@ -30,27 +30,78 @@ function listDestinations(
   const isMember = hasRole(collection.role, 'READ');
   const canEdit = hasRole(collection.role, 'WRITE');
   return [
-    { title: 'All items', icon: 'format-list-text', onPress: () => navigation.navigate('AllItems', params) },
-    { title: 'Summary', icon: 'chart-bar', onPress: () => navigation.navigate('Summary', containerParams) },
-    listDueDateFields(fields).length > 0 && { title: 'Due', icon: 'calendar-clock-outline', onPress: () => navigation.navigate('DueItems', params) },
-    { title: 'Tags', icon: 'tag-outline', onPress: () => navigation.navigate('Tags', params) },
-    isMember && { title: 'Labels', icon: 'qrcode', onPress: () => navigation.navigate('Labels', containerParams) },
-    canEdit && { title: 'Import', icon: 'tray-arrow-down', onPress: () => navigation.navigate('Import', params) },
-    isMember && { title: 'Export', icon: 'tray-arrow-up', onPress: () => navigation.navigate('Export', containerParams) },
-    canEdit && { title: 'Trash', icon: 'delete-restore', onPress: () => navigation.navigate('Trash', params) },
-    isMember && { title: 'Activity', icon: 'history', onPress: () => navigation.navigate('Activity', params) },
-    isMember && { title: 'Members', icon: 'account-multiple-outline', onPress: () => navigation.navigate('Members', params) },
-    hasRole(collection.role, 'ADMIN') && { title: 'Settings', icon: 'cog-outline', onPress: () => navigation.navigate('CollectionSettings', params) },
+    {
+      title: 'All items',
+      icon: 'format-list-text',
+      onPress: () => navigation.navigate('AllItems', params),
+    },
+    {
+      title: 'Summary',
+      icon: 'chart-bar',
+      onPress: () => navigation.navigate('Summary', containerParams),
+    },
+    listDueDateFields(fields).length > 0 && {
+      title: 'Due',
+      icon: 'calendar-clock-outline',
+      onPress: () => navigation.navigate('DueItems', params),
+    },
+    {
+      title: 'Tags',
+      icon: 'tag-outline',
+      onPress: () => navigation.navigate('Tags', params),
+    },
+    isMember && {
+      title: 'Labels',
+      icon: 'qrcode',
+      onPress: () => navigation.navigate('Labels', containerParams),
+    },
+    canEdit && {
+      title: 'Import',
+      icon: 'tray-arrow-down',
+      onPress: () => navigation.navigate('Import', params),
+    },
+    isMember && {
+      title: 'Export',
+      icon: 'tray-arrow-up',
+      onPress: () => navigation.navigate('Export', containerParams),
+    },
+    canEdit && {
+      title: 'Trash',
+      icon: 'delete-restore',
+      onPress: () => navigation.navigate('Trash', params),
+    },
+    isMember && {
+      title: 'Activity',
+      icon: 'history',
+      onPress: () => navigation.navigate('Activity', params),
+    },
+    isMember && {
+      title: 'Members',
+      icon: 'account-multiple-outline',
+      onPress: () => navigation.navigate('Members', params),
+    },
+    hasRole(collection.role, 'ADMIN') && {
+      title: 'Settings',
+      icon: 'cog-outline',
+      onPress: () => navigation.navigate('CollectionSettings', params),
+    },
   ];
 }
 
 /** The container's own actions as rows, above a grid of the collection's other screens. */
-export function ContainerMenu({ content, containerId, actions, onClose }: ContainerMenuProps): ReactNode {
+export function ContainerMenu({
+  content,
+  containerId,
+  actions,
+  onClose,
+}: ContainerMenuProps): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const rowActions = actions.filter(action => action !== false);
-  const destinations = listDestinations(navigation, content, containerId).filter(
-    destination => destination !== false,
-  );
+  const destinations = listDestinations(
+    navigation,
+    content,
+    containerId,
+  ).filter(destination => destination !== false);
 
   function runAction(action: MenuAction): void {
     onClose();
@@ -62,7 +113,11 @@ export function ContainerMenu({ content, containerId, actions, onClose }: Contai
       {rowActions.length > 0 && (
         <Card style={styles.card}>
           {rowActions.map(action => (
-            <MenuRow key={action.title} action={action} onClose={onClose} />
+            <ActionRow
+              key={action.title}
+              {...action}
+              onPress={() => runAction(action)}
+            />
           ))}
         </Card>
       )}

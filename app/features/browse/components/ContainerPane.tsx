@@ -36,7 +36,10 @@ interface ContainerPaneProps {
 const TABLET_MAX_WIDTH = 960;
 
 /** One container's children and items: the whole screen on a phone, the right side on a tablet. */
-export function ContainerPane({ content, containerId }: ContainerPaneProps): ReactNode {
+export function ContainerPane({
+  content,
+  containerId,
+}: ContainerPaneProps): ReactNode {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const { collection, containers } = content;
@@ -47,10 +50,18 @@ export function ContainerPane({ content, containerId }: ContainerPaneProps): Rea
   const items = listContainerItems(content, containerId);
 
   const selection = useSelection();
-  const { selectAction, layoutAction } = useViewActions(collection, selection, items.length > 0);
-  const { actions: containerActions, overlay } = useContainerActions(collectionId);
+  const { selectAction, layoutAction } = useViewActions(
+    collection,
+    selection,
+    items.length > 0,
+  );
+  const { actions: containerActions, overlay } =
+    useContainerActions(collectionId);
   const openContainer = useOpenContainer(collectionId);
-  const openChild = useCallback((child: Container) => openContainer(child.id), [openContainer]);
+  const openChild = useCallback(
+    (child: Container) => openContainer(child.id),
+    [openContainer],
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isItemHeaderVisible, setIsItemHeaderVisible] = useState(true);
 
@@ -73,20 +84,35 @@ export function ContainerPane({ content, containerId }: ContainerPaneProps): Rea
         children.length > 1 && {
           title: 'Reorder containers',
           icon: 'swap-vertical',
-          onPress: () => navigation.navigate('ContainerOrder', { collectionId, parentId: containerId }),
+          onPress: () =>
+            navigation.navigate('ContainerOrder', {
+              collectionId,
+              parentId: containerId,
+            }),
         },
-      ...(canEdit && container ? containerActions.listMenuActions(container, leaveDeletedContainer) : []),
+      ...(canEdit && container
+        ? containerActions.listMenuActions(container, leaveDeletedContainer)
+        : []),
     ];
   }
 
   const barActions = (
     <>
       {collection.role !== null && <SyncBadge collectionId={collectionId} />}
-      {canEdit && !isItemHeaderVisible && <IconButton icon="plus" label="Add an item" onPress={addItem} />}
-      {isTablet && layoutAction && (
-        <IconButton icon={layoutAction.icon} label={layoutAction.title} size={24} onPress={layoutAction.onPress} />
+      {canEdit && !isItemHeaderVisible && (
+        <IconButton icon="plus" label="Add an item" onPress={addItem} />
       )}
-      {isTablet && selectAction && <BarButton title="Select" onPress={selectAction.onPress} />}
+      {isTablet && layoutAction && (
+        <IconButton
+          icon={layoutAction.icon}
+          label={layoutAction.title}
+          size={24}
+          onPress={layoutAction.onPress}
+        />
+      )}
+      {isTablet && selectAction && (
+        <BarButton title="Select" onPress={selectAction.onPress} />
+      )}
       <MoreButton onPress={() => setIsMenuOpen(true)} />
     </>
   );
@@ -109,17 +135,28 @@ export function ContainerPane({ content, containerId }: ContainerPaneProps): Rea
             content={content}
             container={child}
             onPress={openChild}
-            onLongPress={canEdit ? containerActions.showContainerMenu : undefined}
+            onLongPress={
+              canEdit ? containerActions.showContainerMenu : undefined
+            }
           />
         )}
         itemHeader={
           <SectionHeader title="Items" size="large">
             {items.length > 0 && <SortButton content={content} />}
-            {canEdit && <Button title="Add item" icon="plus" size="small" onPress={addItem} />}
+            {canEdit && (
+              <Button
+                title="Add item"
+                icon="plus"
+                size="small"
+                onPress={addItem}
+              />
+            )}
           </SectionHeader>
         }
         items={items}
-        listFooter={<ContainerFooter content={content} containerId={containerId} />}
+        listFooter={
+          <ContainerFooter content={content} containerId={containerId} />
+        }
         selection={selection}
         onItemHeaderVisibilityChange={setIsItemHeaderVisible}
       />

@@ -9,7 +9,7 @@ import { countItemsWithin } from '@data/itemIndex';
 import type { CollectionContent, Container } from '@data/model';
 import { formatCount, formatQuantity } from '@data/numbers';
 
-import { CONTAINER_ICON } from '../icons';
+import { CONTAINER_ICON } from '../containerIcon';
 import { HighlightedText } from './HighlightedText';
 
 interface ContainerRowProps {
@@ -49,21 +49,32 @@ const SummaryRow = memo(function SummaryRow({
   const itemCountText = formatQuantity(itemCount, 'item', locale);
   return (
     <Row
-      aria-label={[container.name, path, itemCountText].filter(Boolean).join(', ')}
+      aria-label={[container.name, path, itemCountText]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint={container.note}
       testID="container-row"
       title={<HighlightedText text={container.name} terms={terms} />}
       subtitle={path}
       value={formatCount(itemCount, locale)}
       leading={
-        <CoverTile photoIds={photoIds} icon={CONTAINER_ICON} tint={tint} size={36} />
+        <CoverTile
+          photoIds={photoIds}
+          icon={CONTAINER_ICON}
+          tint={tint}
+          size={36}
+        />
       }
       chevron
       onPress={() => onPress(container)}
       onLongPress={onLongPress && (() => onLongPress(container))}
     >
       {container.note !== '' && (
-        <Text variant="subtitle" color="secondaryText" numberOfLines={terms ? 2 : 1}>
+        <Text
+          variant="subtitle"
+          color="secondaryText"
+          numberOfLines={terms ? 2 : 1}
+        >
           <HighlightedText text={container.note} terms={terms} />
         </Text>
       )}

@@ -10,7 +10,7 @@ import { formatPath } from '@data/paths';
 import { searchContainers } from '@data/search';
 import { flattenTree } from '@data/tree';
 
-import { CONTAINER_ICON } from '../icons';
+import { CONTAINER_ICON } from '../containerIcon';
 import { useTreeExpansion } from '../hooks/useTreeExpansion';
 import { TreeNodeRow } from './TreeNodeRow';
 

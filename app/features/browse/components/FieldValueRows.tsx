@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
-import { FieldInputRow } from '@app/components';
+import { FieldInputRow, SuggestionRow } from '@app/components';
 import type { CollectionContent, Field } from '@data/model';
 import { suggestValues } from '@data/suggestions';
-
-import { SuggestionChips } from './SuggestionChips';
 
 interface FieldValueRowsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -38,7 +41,7 @@ export function FieldValueRows<Values extends FieldValues, Output>({
         onChangeText={onChange}
       />
       {field.type === 'string' && (
-        <SuggestionChips
+        <SuggestionRow
           suggestions={suggestValues(content, field.id, value)}
           onSelect={onChange}
         />

@@ -9,8 +9,8 @@ import type { ItemFilter } from '@data/filters';
 import type { CollectionContent, Field, Item } from '@data/model';
 import { countTags } from '@data/tags';
 
+import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
 import { useSheet } from '../hooks/useSheet';
-import { FIELD_TYPE_ICONS } from '../icons';
 import { describeFilter } from '../itemText';
 import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';
 import { TagFilterSheet } from './TagFilterSheet';
@@ -36,17 +36,26 @@ function getFilterKey(filter: ItemFilter): string {
 }
 
 /** One line of chips: the field filters, the chosen tags, and the tags that narrow the results further. */
-export function FilterBar({ content, items, criteria, onChange }: FilterBarProps): ReactNode {
+export function FilterBar({
+  content,
+  items,
+  criteria,
+  onChange,
+}: FilterBarProps): ReactNode {
   const { locale } = useServices();
   const { showMenu } = useDialogs();
   const [sheet, openSheet] = useSheet();
   const { tags, filters } = criteria;
   const fields = listFields(content.fields);
   const otherTags = countTags(items).filter(({ tag }) => !tags.includes(tag));
-  const chipTags = tags.concat(otherTags.slice(0, TAG_CHIP_COUNT).map(({ tag }) => tag));
+  const chipTags = tags.concat(
+    otherTags.slice(0, TAG_CHIP_COUNT).map(({ tag }) => tag),
+  );
 
   function listOtherFilters(filter: ItemFilter): ItemFilter[] {
-    return filters.filter(other => getFilterKey(other) !== getFilterKey(filter));
+    return filters.filter(
+      other => getFilterKey(other) !== getFilterKey(filter),
+    );
   }
 
   function addFilter(filter: ItemFilter): void {
@@ -54,12 +63,15 @@ export function FilterBar({ content, items, criteria, onChange }: FilterBarProps
   }
 
   function toggleTag(tag: string): void {
-    const nextTags = tags.includes(tag) ? tags.filter(other => other !== tag) : [...tags, tag];
+    const nextTags = tags.includes(tag)
+      ? tags.filter(other => other !== tag)
+      : [...tags, tag];
     onChange({ tags: nextTags, filters });
   }
 
   function openFilterSheet(field: Field): void {
-    const FilterSheet = field.type === 'string' ? ValueFilterSheet : RangeFilterSheet;
+    const FilterSheet =
+      field.type === 'string' ? ValueFilterSheet : RangeFilterSheet;
     openSheet(close => (
       <FilterSheet
         content={content}
@@ -94,7 +106,11 @@ export function FilterBar({ content, items, criteria, onChange }: FilterBarProps
 
   function openTagSheet(): void {
     openSheet(close => (
-      <TagFilterSheet tagCounts={otherTags} onSelect={toggleTag} onClose={close} />
+      <TagFilterSheet
+        tagCounts={otherTags}
+        onSelect={toggleTag}
+        onClose={close}
+      />
     ));
   }
 
@@ -102,14 +118,30 @@ export function FilterBar({ content, items, criteria, onChange }: FilterBarProps
     <>
       {/* A chosen tag moves to the start, so a new key scrolls there. */}
       <ChipGroup key={tags.length} scrollable style={styles.chips}>
-        {fields.length > 0 && <Chip label="Filter" icon="filter-variant" onPress={showFilterMenu} />}
+        {fields.length > 0 && (
+          <Chip label="Filter" icon="filter-variant" onPress={showFilterMenu} />
+        )}
         {filters.map(filter => {
           const label = describeFilter(filter, content.fields, locale);
-          const removeFilter = (): void => onChange({ tags, filters: listOtherFilters(filter) });
-          return label && <Chip key={getFilterKey(filter)} label={label} onRemove={removeFilter} />;
+          const removeFilter = (): void =>
+            onChange({ tags, filters: listOtherFilters(filter) });
+          return (
+            label && (
+              <Chip
+                key={getFilterKey(filter)}
+                label={label}
+                onRemove={removeFilter}
+              />
+            )
+          );
         })}
         {chipTags.map(tag => (
-          <Chip key={tag} label={tag} isSelected={tags.includes(tag)} onPress={() => toggleTag(tag)} />
+          <Chip
+            key={tag}
+            label={tag}
+            isSelected={tags.includes(tag)}
+            onPress={() => toggleTag(tag)}
+          />
         ))}
         {otherTags.length > TAG_CHIP_COUNT && (
           <Chip label="More tags" icon="tag-outline" onPress={openTagSheet} />

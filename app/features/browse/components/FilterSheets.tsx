@@ -6,7 +6,10 @@ import { Button, Card } from '@app/components';
 import { useServices } from '@app/services';
 import type { ItemFilter } from '@data/filters';
 import type { CollectionContent, Field } from '@data/model';
-import { createRangeSchema, createSingleValueSchema } from '@data/schemas/filter';
+import {
+  createRangeSchema,
+  createSingleValueSchema,
+} from '@data/schemas/filter';
 
 import { FieldValueRows } from './FieldValueRows';
 import { FormSheet } from './FormSheet';
@@ -19,7 +22,12 @@ export interface FilterSheetProps {
 }
 
 /** Filters a number or date field by its bounds. */
-export function RangeFilterSheet({ content, field, onApply, onClose }: FilterSheetProps): ReactNode {
+export function RangeFilterSheet({
+  content,
+  field,
+  onApply,
+  onClose,
+}: FilterSheetProps): ReactNode {
   const { locale } = useServices();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createRangeSchema(field, locale)),
@@ -33,7 +41,9 @@ export function RangeFilterSheet({ content, field, onApply, onClose }: FilterShe
   return (
     <FormSheet
       title={`Filter by ${field.label}`}
-      buttons={<Button title="Apply filter" onPress={() => void applyFilter()} />}
+      buttons={
+        <Button title="Apply filter" onPress={() => void applyFilter()} />
+      }
       onClose={onClose}
     >
       <Card footer="Both ends are included. Leave one empty for no limit.">
@@ -45,7 +55,12 @@ export function RangeFilterSheet({ content, field, onApply, onClose }: FilterShe
 }
 
 /** Filters a text field by its whole value. */
-export function ValueFilterSheet({ content, field, onApply, onClose }: FilterSheetProps): ReactNode {
+export function ValueFilterSheet({
+  content,
+  field,
+  onApply,
+  onClose,
+}: FilterSheetProps): ReactNode {
   const { locale } = useServices();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createSingleValueSchema(field, locale)),
@@ -58,7 +73,9 @@ export function ValueFilterSheet({ content, field, onApply, onClose }: FilterShe
   return (
     <FormSheet
       title={`Filter by ${field.label}`}
-      buttons={<Button title="Apply filter" onPress={() => void applyFilter()} />}
+      buttons={
+        <Button title="Apply filter" onPress={() => void applyFilter()} />
+      }
       onClose={onClose}
     >
       <Card footer="Shows the items that have exactly this value.">

@@ -26,7 +26,7 @@ export function FormSheet({
       >
         {children}
         <ButtonStack>{buttons}</ButtonStack>
-{afterButtons}
+        {afterButtons}
       </KeyboardAwareScrollView>
     </Sheet>
   );

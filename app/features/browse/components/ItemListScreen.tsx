@@ -1,9 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useMemo,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BarButton, CardCell, ListScreen, type ScreenOptions } from '@app/components';
+import {
+  BarButton,
+  CardCell,
+  ListScreen,
+  type ScreenOptions,
+} from '@app/components';
 import { useRefresh, useViewPreferences } from '@app/features/sync/hooks';
 import { metrics } from '@app/theme';
 import type { CollectionContent, Container, Item } from '@data/model';
@@ -82,7 +93,9 @@ export function ItemListScreen({
   );
   const showItemMenu = useCallback(
     (item: Item) =>
-      itemActions.showItemMenu(item, () => selectionActions.selectItems([item])),
+      itemActions.showItemMenu(item, () =>
+        selectionActions.selectItems([item]),
+      ),
     [itemActions, selectionActions],
   );
 
@@ -115,7 +128,11 @@ export function ItemListScreen({
             <ItemRow
               {...getItemProps(entry.item)}
               editableCollectionId={canEdit ? collectionId : undefined}
-              path={hasPaths ? formatPath(content, entry.item.containerId) : undefined}
+              path={
+                hasPaths
+                  ? formatPath(content, entry.item.containerId)
+                  : undefined
+              }
             />
           </CardCell>
         );
@@ -123,7 +140,11 @@ export function ItemListScreen({
         return (
           <View style={styles.gridRow}>
             {entry.items.map((item, index) => (
-              <ItemTile key={index} {...getItemProps(item)} size={grid.tileSize} />
+              <ItemTile
+                key={index}
+                {...getItemProps(item)}
+                size={grid.tileSize}
+              />
             ))}
           </View>
         );
@@ -137,11 +158,17 @@ export function ItemListScreen({
       leading: (
         <BarButton
           title={isAllSelected ? 'Deselect all' : 'Select all'}
-          onPress={() => selectionActions.selectItems(isAllSelected ? [] : items)}
+          onPress={() =>
+            selectionActions.selectItems(isAllSelected ? [] : items)
+          }
         />
       ),
       actions: (
-        <BarButton isPrimary title="Done" onPress={selectionActions.endSelection} />
+        <BarButton
+          isPrimary
+          title="Done"
+          onPress={selectionActions.endSelection}
+        />
       ),
       footer: (
         <SelectionToolbar

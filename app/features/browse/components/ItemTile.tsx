@@ -12,8 +12,10 @@ import { ItemBadges } from './ItemBadges';
 import type { ItemRowProps } from './ItemRow';
 import { SelectionMark } from './SelectionMark';
 
-interface ItemTileProps
-  extends Omit<ItemRowProps, 'editableCollectionId' | 'path'> {
+interface ItemTileProps extends Omit<
+  ItemRowProps,
+  'editableCollectionId' | 'path'
+> {
   size: number;
 }
 
@@ -47,7 +49,12 @@ export const ItemTile = memo(function ItemTile({
           <HighlightedText text={item.name} terms={terms} />
         </Text>
         {valueText ? (
-          <Text variant="subtitle" color="secondaryText" numberOfLines={1} tabular>
+          <Text
+            variant="subtitle"
+            color="secondaryText"
+            numberOfLines={1}
+            tabular
+          >
             {valueText}
           </Text>
         ) : null}

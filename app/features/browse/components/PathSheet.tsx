@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { CardCell, Icon, Row, Sheet } from '@app/components';
 import type { Container } from '@data/model';
 
-import { CONTAINER_ICON } from '../icons';
+import { CONTAINER_ICON } from '../containerIcon';
 
 interface PathSheetProps {
   path: readonly Container[];

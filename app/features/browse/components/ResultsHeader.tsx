@@ -17,7 +17,11 @@ interface ResultsHeaderProps {
 }
 
 /** The count and totals of a list that spans containers, beside its sort button. */
-export function ResultsHeader({ content, items, noun }: ResultsHeaderProps): ReactNode {
+export function ResultsHeader({
+  content,
+  items,
+  noun,
+}: ResultsHeaderProps): ReactNode {
   const { locale } = useServices();
   const totalsText = useMemo(
     () => describeTotals(items, content.fields, locale).join(' · '),
@@ -26,7 +30,13 @@ export function ResultsHeader({ content, items, noun }: ResultsHeaderProps): Rea
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text role="heading" aria-live="polite" variant="callout" weight="600" tabular>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="callout"
+          weight="600"
+          tabular
+        >
           {formatQuantity(items.length, noun, locale)}
         </Text>
         {totalsText !== '' && (

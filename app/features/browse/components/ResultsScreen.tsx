@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import {
   Button,
@@ -38,7 +45,13 @@ interface ResultsScreenProps {
 const NO_ITEMS: readonly Item[] = [];
 const NO_CRITERIA: Criteria = { tags: [], filters: [] };
 
-function NoResults({ isNarrowed, onClearFilters }: { isNarrowed: boolean; onClearFilters?: () => void }): ReactNode {
+function NoResults({
+  isNarrowed,
+  onClearFilters,
+}: {
+  isNarrowed: boolean;
+  onClearFilters?: () => void;
+}): ReactNode {
   if (!isNarrowed) {
     return (
       <EmptyState
@@ -54,9 +67,19 @@ function NoResults({ isNarrowed, onClearFilters }: { isNarrowed: boolean; onClea
       icon="magnify"
       tint="gray"
       title="No results"
-      message={onClearFilters ? 'Nothing matches all of these filters.' : 'Check the spelling, or try fewer words.'}
+      message={
+        onClearFilters
+          ? 'Nothing matches all of these filters.'
+          : 'Check the spelling, or try fewer words.'
+      }
     >
-      {onClearFilters && <Button title="Clear filters" variant="secondary" onPress={onClearFilters} />}
+      {onClearFilters && (
+        <Button
+          title="Clear filters"
+          variant="secondary"
+          onPress={onClearFilters}
+        />
+      )}
     </EmptyState>
   );
 }
@@ -74,7 +97,10 @@ export function ResultsScreen({
   const { showMenu } = useDialogs();
   const selection = useSelection();
   const listRef = useRef<FlashListRef<ListEntry>>(null);
-  const [criteria, setCriteria] = useState<Criteria>({ tags: initialTags, filters: [] });
+  const [criteria, setCriteria] = useState<Criteria>({
+    tags: initialTags,
+    filters: [],
+  });
   const { collection, containers, fields, itemShards } = content;
   const collectionId = collection.id;
 
@@ -83,7 +109,12 @@ export function ResultsScreen({
   const isNarrowed = hasCriteria || terms.length > 0;
   const isPrompting = prompt !== undefined && !isNarrowed;
   const matchingItems = useMemo(
-    () => filterItems(searchItems({ fields, itemShards }, query, criteria.tags), criteria.filters, fields),
+    () =>
+      filterItems(
+        searchItems({ fields, itemShards }, query, criteria.tags),
+        criteria.filters,
+        fields,
+      ),
     [criteria, fields, itemShards, query],
   );
   // Containers have no tags or fields, so none passes a filter.
@@ -93,14 +124,19 @@ export function ResultsScreen({
   );
   const items = isPrompting ? NO_ITEMS : matchingItems;
   const hasItems = items.length > 0;
-  const { selectAction, layoutAction } = useViewActions(collection, selection, hasItems);
+  const { selectAction, layoutAction } = useViewActions(
+    collection,
+    selection,
+    hasItems,
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   const openContainer = useCallback(
-    ({ id }: Container) => navigation.push('Container', { collectionId, containerId: id }),
+    ({ id }: Container) =>
+      navigation.push('Container', { collectionId, containerId: id }),
     [collectionId, navigation],
   );
 
@@ -141,7 +177,9 @@ export function ResultsScreen({
         ...screen,
         actions: (
           <>
-            {collection.role !== null && <SyncBadge collectionId={collectionId} />}
+            {collection.role !== null && (
+              <SyncBadge collectionId={collectionId} />
+            )}
             {hasItems && <MoreButton onPress={showResultsMenu} />}
           </>
         ),
@@ -149,8 +187,15 @@ export function ResultsScreen({
       header={
         <>
           {header}
-          <FilterBar content={content} items={matchingItems} criteria={criteria} onChange={setCriteria} />
-          {matchingContainers.length > 0 && <SectionHeader title="Containers" />}
+          <FilterBar
+            content={content}
+            items={matchingItems}
+            criteria={criteria}
+            onChange={setCriteria}
+          />
+          {matchingContainers.length > 0 && (
+            <SectionHeader title="Containers" />
+          )}
         </>
       }
       containers={matchingContainers}
@@ -164,7 +209,13 @@ export function ResultsScreen({
         />
       )}
       itemHeader={
-        hasItems && <ResultsHeader content={content} items={items} noun={isNarrowed ? 'result' : 'item'} />
+        hasItems && (
+          <ResultsHeader
+            content={content}
+            items={items}
+            noun={isNarrowed ? 'result' : 'item'}
+          />
+        )
       }
       items={items}
       listFooter={isEmpty && emptyState}

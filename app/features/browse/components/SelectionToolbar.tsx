@@ -9,12 +9,12 @@ import { listFields } from '@data/fields';
 import type { CollectionContent, Item } from '@data/model';
 import { formatCount } from '@data/numbers';
 
+import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
 import { useBulkSave } from '../hooks/useBulkSave';
 import type { ItemActions } from '../hooks/useItemActions';
 import { useSheet } from '../hooks/useSheet';
-import { BulkTagSheet } from './BulkTagSheet';
 import type { BulkSheetProps } from './bulkSheetProps';
-import { FIELD_TYPE_ICONS } from '../icons';
+import { BulkTagSheet } from './BulkTagSheet';
 import { BulkValueSheet } from './BulkValueSheet';
 import { ToolButton } from './ToolButton';
 
@@ -68,7 +68,9 @@ export function SelectionToolbar({
         title: field.label,
         icon: FIELD_TYPE_ICONS[field.type],
         onPress: () =>
-          openSheet(close => <BulkValueSheet {...getSheetProps(close)} field={field} />),
+          openSheet(close => (
+            <BulkValueSheet {...getSheetProps(close)} field={field} />
+          )),
       })),
     });
   }
@@ -80,8 +82,16 @@ export function SelectionToolbar({
 
   return (
     <View style={styles.toolbar}>
-      <Text aria-live="polite" variant="subtitle" weight="600" align="center" tabular>
-        {isEmpty ? 'Tap items to select them' : `${formatCount(items.length, locale)} selected`}
+      <Text
+        aria-live="polite"
+        variant="subtitle"
+        weight="600"
+        align="center"
+        tabular
+      >
+        {isEmpty
+          ? 'Tap items to select them'
+          : `${formatCount(items.length, locale)} selected`}
       </Text>
       <View role="toolbar" style={styles.buttons}>
         <ToolButton
@@ -94,18 +104,32 @@ export function SelectionToolbar({
           title="Tag"
           icon="tag-outline"
           disabled={isEmpty}
-          onPress={() => openSheet(close => <BulkTagSheet {...getSheetProps(close)} />)}
+          onPress={() =>
+            openSheet(close => <BulkTagSheet {...getSheetProps(close)} />)
+          }
         />
         {fields.length > 0 && (
-          <ToolButton title="Set field" icon="form-textbox" disabled={isEmpty} onPress={chooseField} />
+          <ToolButton
+            title="Set field"
+            icon="form-textbox"
+            disabled={isEmpty}
+            onPress={chooseField}
+          />
         )}
-        <ToolButton title="Labels" icon="qrcode" disabled={isEmpty} onPress={openLabels} />
+        <ToolButton
+          title="Labels"
+          icon="qrcode"
+          disabled={isEmpty}
+          onPress={openLabels}
+        />
         <ToolButton
           title="Delete"
           icon="trash-can-outline"
           isDestructive
           disabled={isEmpty}
-          onPress={() => void itemActions.deleteItems(items).then(finishIfSaved)}
+          onPress={() =>
+            void itemActions.deleteItems(items).then(finishIfSaved)
+          }
         />
       </View>
       {sheet}

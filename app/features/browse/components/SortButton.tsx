@@ -22,15 +22,24 @@ const DESCRIPTION_KEY: SortKey = {
 
 const DIRECTIONS = ['ascending', 'descending'] as const;
 
-const DIRECTION_LABELS: Record<FieldType, Record<ItemSort['direction'], string>> = {
+const DIRECTION_LABELS: Record<
+  FieldType,
+  Record<ItemSort['direction'], string>
+> = {
   string: { ascending: 'A to Z', descending: 'Z to A' },
   number: { ascending: 'Lowest first', descending: 'Highest first' },
   date: { ascending: 'Earliest first', descending: 'Latest first' },
 };
 
 /** Shows the collection's remembered sort, and opens the sheet that changes it. */
-export function SortButton({ content }: { content: CollectionContent }): ReactNode {
-  const [{ sort }, updatePreferences] = useViewPreferences(content.collection.id);
+export function SortButton({
+  content,
+}: {
+  content: CollectionContent;
+}): ReactNode {
+  const [{ sort }, updatePreferences] = useViewPreferences(
+    content.collection.id,
+  );
   const [isOpen, setIsOpen] = useState(false);
   const sortKeys = [NAME_KEY, DESCRIPTION_KEY, ...listFields(content.fields)];
   const sortKey = sortKeys.find(({ id }) => id === sort.key) ?? NAME_KEY;

@@ -14,7 +14,11 @@ interface TagFilterSheetProps {
 }
 
 /** Lists every tag, for when there are more than the chips show. */
-export function TagFilterSheet({ tagCounts, onSelect, onClose }: TagFilterSheetProps): ReactNode {
+export function TagFilterSheet({
+  tagCounts,
+  onSelect,
+  onClose,
+}: TagFilterSheetProps): ReactNode {
   const { locale } = useServices();
   const [query, setQuery] = useState('');
   const term = foldText(query.trim());
@@ -22,7 +26,11 @@ export function TagFilterSheet({ tagCounts, onSelect, onClose }: TagFilterSheetP
 
   return (
     <Sheet title="Filter by tag" size="full" onClose={onClose}>
-      <SearchField placeholder="Find a tag" value={query} onChangeText={setQuery} />
+      <SearchField
+        placeholder="Find a tag"
+        value={query}
+        onChangeText={setQuery}
+      />
       <FlashList
         key={term}
         data={matches}

@@ -24,7 +24,13 @@ export function ToolButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      {icon && <Icon name={icon} size={24} color={isDestructive ? 'destructive' : 'accent'} />}
+      {icon && (
+        <Icon
+          name={icon}
+          size={24}
+          color={isDestructive ? 'destructive' : 'accent'}
+        />
+      )}
       <Text
         color={isDestructive ? 'destructive' : 'text'}
         align="center"

@@ -19,7 +19,10 @@ interface TreeSidebarProps {
 const SIDEBAR_WIDTH = 320;
 
 /** The left side of the tablet's split view. */
-export function TreeSidebar({ content, selectedId }: TreeSidebarProps): ReactNode {
+export function TreeSidebar({
+  content,
+  selectedId,
+}: TreeSidebarProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { collection } = content;
@@ -37,12 +40,20 @@ export function TreeSidebar({ content, selectedId }: TreeSidebarProps): ReactNod
         maxWidth={Infinity}
         actions={
           hasRole(collection.role, 'ADMIN') && (
-            <IconButton icon="cog-outline" label="Collection settings" size={24} onPress={openSettings} />
+            <IconButton
+              icon="cog-outline"
+              label="Collection settings"
+              size={24}
+              onPress={openSettings}
+            />
           )
         }
         style={styles.frame}
       >
-        {({ largeTitle, contentContainerStyle: { paddingHorizontal, paddingBottom } }) => (
+        {({
+          largeTitle,
+          contentContainerStyle: { paddingHorizontal, paddingBottom },
+        }) => (
           <View style={[styles.content, { paddingLeft: paddingHorizontal }]}>
             {largeTitle}
             <CollectionSearchButton collection={collection} />

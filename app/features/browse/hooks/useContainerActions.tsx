@@ -18,7 +18,10 @@ import { useSheet } from './useSheet';
 
 export interface ContainerActions {
   /** The entries that rename, annotate, move and delete `container`. */
-  listMenuActions: (container: Container, onDeleted?: () => void) => MenuAction[];
+  listMenuActions: (
+    container: Container,
+    onDeleted?: () => void,
+  ) => MenuAction[];
   /** The long-press menu. */
   showContainerMenu: (container: Container) => void;
 }
@@ -66,9 +69,12 @@ export function useContainerActions(collectionId: string): {
       const content = getContent(collectionId);
       if (content && parentId !== container.parentId) {
         const sortIndex = getNextSortIndex(content.containers, parentId);
-        void saveAction(draftContainerUpdate(container, { parentId, sortIndex }), {
-          undoMessage: `Moved “${container.name}” to ${getContainerName(content, parentId)}`,
-        });
+        void saveAction(
+          draftContainerUpdate(container, { parentId, sortIndex }),
+          {
+            undoMessage: `Moved “${container.name}” to ${getContainerName(content, parentId)}`,
+          },
+        );
       }
     }
 
@@ -85,7 +91,10 @@ export function useContainerActions(collectionId: string): {
       ));
     }
 
-    function deleteContainer(container: Container, onDeleted?: () => void): void {
+    function deleteContainer(
+      container: Container,
+      onDeleted?: () => void,
+    ): void {
       const content = getContent(collectionId);
       if (!content) {
         return;

@@ -2,7 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
-import { Card, EditorScreen, FormInputRow, FormSwitchRow, useEditor } from '@app/components';
+import {
+  Card,
+  EditorScreen,
+  FormInputRow,
+  FormSwitchRow,
+  useEditor,
+} from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import { useSaveEdits } from '@app/features/sync/hooks';
 import type { RouteParams, ScreenProps } from '@app/navigation/types';
@@ -11,7 +17,10 @@ import { draftContainerCreate, draftContainerUpdate } from '@data/edits/drafts';
 import { generateId } from '@data/ids';
 import type { CollectionContent } from '@data/model';
 import { formatPath } from '@data/paths';
-import { containerSeriesSchema, listSeriesNames } from '@data/schemas/container';
+import {
+  containerSeriesSchema,
+  listSeriesNames,
+} from '@data/schemas/container';
 import {
   type ContainerEditorForm,
   containerEditorSchema,
@@ -19,7 +28,11 @@ import {
 } from '@data/schemas/containerEditor';
 import { getNextSortIndex } from '@data/tree';
 
-type FormControl = Control<ContainerEditorForm, unknown, ValidContainerEditorForm>;
+type FormControl = Control<
+  ContainerEditorForm,
+  unknown,
+  ValidContainerEditorForm
+>;
 
 interface ContainerFormProps {
   title: string;
@@ -40,10 +53,19 @@ function describeSeries(form: Partial<ContainerEditorForm>): string {
 
 function SeriesCard({ control }: { control: FormControl }): ReactNode {
   const form = useWatch({ control });
-  const numberProps = { control, layout: 'inline', keyboardType: 'number-pad', selectTextOnFocus: true } as const;
+  const numberProps = {
+    control,
+    layout: 'inline',
+    keyboardType: 'number-pad',
+    selectTextOnFocus: true,
+  } as const;
   return (
     <Card footer={describeSeries(form)}>
-      <FormSwitchRow control={control} name="isSeries" label="Numbered series" />
+      <FormSwitchRow
+        control={control}
+        name="isSeries"
+        label="Numbered series"
+      />
       {form.isSeries && (
         <>
           <FormInputRow {...numberProps} name="first" label="From" />
@@ -54,13 +76,21 @@ function SeriesCard({ control }: { control: FormControl }): ReactNode {
   );
 }
 
-function ContainerForm({ title, content, params }: ContainerFormProps): ReactNode {
+function ContainerForm({
+  title,
+  content,
+  params,
+}: ContainerFormProps): ReactNode {
   const { collectionId, containerId, focusedInput = 'name' } = params;
   const saveEdits = useSaveEdits();
   // The container as it was when the editor opened, so that only the user's own changes are sent.
   const [container] = useState(() => content.containers[containerId ?? '']);
   const parentId = container?.parentId ?? params.parentId ?? null;
-  const { control, formState, handleSubmit } = useForm<ContainerEditorForm, unknown, ValidContainerEditorForm>({
+  const { control, formState, handleSubmit } = useForm<
+    ContainerEditorForm,
+    unknown,
+    ValidContainerEditorForm
+  >({
     resolver: zodResolver(containerEditorSchema),
     defaultValues: {
       name: container?.name ?? '',
@@ -76,14 +106,24 @@ function ContainerForm({ title, content, params }: ContainerFormProps): ReactNod
   const saveForm = handleSubmit(async form => {
     const { name, note } = form;
     if (container) {
-      await saveEdits(collectionId, draftContainerUpdate(container, { name, note }));
+      await saveEdits(
+        collectionId,
+        draftContainerUpdate(container, { name, note }),
+      );
     } else if (form.isSeries) {
-      const drafts = draftContainersCreate(content.containers, parentId, listSeriesNames(form));
+      const drafts = draftContainersCreate(
+        content.containers,
+        parentId,
+        listSeriesNames(form),
+      );
       const undoMessage = `Added ${name} ${form.first} to ${name} ${form.last}`;
       await saveEdits(collectionId, drafts, { undoMessage });
     } else {
       const sortIndex = getNextSortIndex(content.containers, parentId);
-      await saveEdits(collectionId, draftContainerCreate(generateId(), { name, note, parentId, sortIndex }));
+      await saveEdits(
+        collectionId,
+        draftContainerCreate(generateId(), { name, note, parentId, sortIndex }),
+      );
     }
     editor.close();
   });
@@ -98,7 +138,9 @@ function ContainerForm({ title, content, params }: ContainerFormProps): ReactNod
           placeholder={isSeries ? 'Box' : 'A shelf, drawer, box or album'}
           autoFocus={focusedInput === 'name'}
           returnKeyType="done"
-          onSubmitEditing={isSeries ? undefined : () => void editor.submit(saveForm)}
+          onSubmitEditing={
+            isSeries ? undefined : () => void editor.submit(saveForm)
+          }
         />
         {!isSeries && (
           <FormInputRow
@@ -116,11 +158,20 @@ function ContainerForm({ title, content, params }: ContainerFormProps): ReactNod
   );
 }
 
-export function ContainerEditorScreen({ route: { params } }: ScreenProps<'ContainerEditor'>): ReactNode {
+export function ContainerEditorScreen({
+  route: { params },
+}: ScreenProps<'ContainerEditor'>): ReactNode {
   const title = params.containerId ? 'Edit container' : 'New container';
   return (
-    <CollectionGate collectionId={params.collectionId} title={title} minimumRole="WRITE" isModal>
-      {content => <ContainerForm title={title} content={content} params={params} />}
+    <CollectionGate
+      collectionId={params.collectionId}
+      title={title}
+      minimumRole="WRITE"
+      isModal
+    >
+      {content => (
+        <ContainerForm title={title} content={content} params={params} />
+      )}
     </CollectionGate>
   );
 }

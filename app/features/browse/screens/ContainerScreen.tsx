@@ -11,18 +11,29 @@ import { ContainerPane } from '../components/ContainerPane';
 import { TreeSidebar } from '../components/TreeSidebar';
 
 /** The selected container is a route parameter, so it survives a rotation between the two layouts. */
-export function ContainerScreen({ navigation, route }: ScreenProps<'Container'>): ReactNode {
+export function ContainerScreen({
+  navigation,
+  route,
+}: ScreenProps<'Container'>): ReactNode {
   const { collectionId, containerId } = route.params;
   const isTablet = useIsTablet();
-  const collectionName = useCollections().find(({ id }) => id === collectionId)?.name;
+  const collectionName = useCollections().find(
+    ({ id }) => id === collectionId,
+  )?.name;
 
   return (
     <CollectionGate collectionId={collectionId} title={collectionName ?? ''}>
       {content => (
         <View style={styles.split}>
-          {isTablet && <TreeSidebar content={content} selectedId={containerId} />}
+          {isTablet && (
+            <TreeSidebar content={content} selectedId={containerId} />
+          )}
           {containerId === null || content.containers[containerId] ? (
-            <ContainerPane key={containerId} content={content} containerId={containerId} />
+            <ContainerPane
+              key={containerId}
+              content={content}
+              containerId={containerId}
+            />
           ) : (
             <Screen title="" leading={isTablet ? null : undefined}>
               <EmptyState

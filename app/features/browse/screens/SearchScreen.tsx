@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, SearchField } from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
-import type { RouteParams, ScreenProps, StackNavigation } from '@app/navigation/types';
+import type {
+  RouteParams,
+  ScreenProps,
+  StackNavigation,
+} from '@app/navigation/types';
 import type { CollectionContent } from '@data/model';
 
 import { ResultsScreen } from '../components/ResultsScreen';
@@ -52,7 +56,9 @@ function SearchView({ content, params }: SearchViewProps): ReactNode {
           <Button
             title="Browse all items"
             variant="plain"
-            onPress={() => navigation.popTo('AllItems', { collectionId: collection.id })}
+            onPress={() =>
+              navigation.popTo('AllItems', { collectionId: collection.id })
+            }
           />
         </EmptyState>
       }
@@ -60,7 +66,9 @@ function SearchView({ content, params }: SearchViewProps): ReactNode {
   );
 }
 
-export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): ReactNode {
+export function SearchScreen({
+  route: { params },
+}: ScreenProps<'Search'>): ReactNode {
   return (
     <CollectionGate collectionId={params.collectionId} title={TITLE}>
       {content => <SearchView content={content} params={params} />}

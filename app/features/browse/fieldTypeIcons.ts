@@ -1,8 +1,6 @@
 import type { IconName } from '@app/components';
 import type { FieldType } from '@data/model';
 
-export const CONTAINER_ICON: IconName = 'package-variant';
-
 export const FIELD_TYPE_ICONS: Record<FieldType, IconName> = {
   string: 'format-text',
   number: 'pound',
