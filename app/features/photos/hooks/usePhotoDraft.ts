@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import {
   diffPhotos,
   type DraftPhoto,
+  isNewPhoto,
   isSamePhotoList,
   movePhoto,
-  type NewPhoto,
 } from '@app/features/photos/draft';
 import {
   createNewPhoto,
@@ -37,17 +37,23 @@ export interface PhotoDraft {
   ): Promise<void>;
 }
 
-/** Holds an editor's photos. Nothing is queued before `save`, and unmounting discards the rest. */
-export function usePhotoDraft(itemPhotos: readonly Photo[] = []): PhotoDraft {
+/**
+ * Holds an editor's photos. Nothing is queued before `save`, and unmounting discards the rest.
+ * `restoredPhotos` is the draft's `photos` from before the system killed the app.
+ */
+export function usePhotoDraft(
+  itemPhotos: readonly Photo[] = [],
+  restoredPhotos: readonly DraftPhoto[] = itemPhotos,
+): PhotoDraft {
   const services = useServices();
   const { photoQueue } = useRuntime();
   const [initialPhotos, setInitialPhotos] = useState(itemPhotos);
-  const [photos, setPhotos] = useState<readonly DraftPhoto[]>(itemPhotos);
+  const [photos, setPhotos] = useState(restoredPhotos);
   const [preparingCount, setPreparingCount] = useState(0);
   // `save` waits for resizing, so it needs values newer than its render's.
   const latestPhotos = useRef(photos);
   const preparation = useRef<Promise<unknown>>(Promise.resolve());
-  const createdPhotos = useRef<NewPhoto[]>([]);
+  const createdPhotos = useRef(restoredPhotos.filter(isNewPhoto));
 
   useEffect(
     () => () => {
