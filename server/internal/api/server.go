@@ -12,12 +12,14 @@ import (
 	"github.com/klauspost/compress/gzhttp"
 	"github.com/labstack/echo/v5"
 	"github.com/labstack/echo/v5/middleware"
+	"gorm.io/gorm"
 
 	"stowbook.app/server/internal/account"
 	"stowbook.app/server/internal/auth"
 	"stowbook.app/server/internal/backup"
 	"stowbook.app/server/internal/collection"
 	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/editlog"
 	"stowbook.app/server/internal/explore"
 	"stowbook.app/server/internal/media"
 	"stowbook.app/server/internal/ratelimit"
@@ -40,7 +42,10 @@ type Server struct {
 	Photos         *media.Service
 	Backups        *backup.Service
 	Hub            *realtime.Hub
+	EditLog        *editlog.Service
 
+	// DB is passed to the packages that only read.
+	DB             *gorm.DB
 	CheckHealth    func(ctx context.Context) (contract.HealthStatus, error)
 	RequestLimiter *ratelimit.Limiter
 	Metrics        *telemetry.Metrics

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -23,6 +24,13 @@ func (c *Client) OpenCollection(collectionID uuid.UUID) *Device {
 	return &Device{Client: c, CollectionID: collectionID}
 }
 
+// StartOwner marks the test as parallel, starts a server, and returns the device of an owner named Ana.
+func StartOwner(t *testing.T) *Device {
+	t.Helper()
+	t.Parallel()
+	return Start(t).SignUpOwner("Ana")
+}
+
 // SignUpOwner creates an account with one collection, and returns its device.
 func (s *Server) SignUpOwner(displayName string) *Device {
 	s.t.Helper()
@@ -36,6 +44,13 @@ func (d *Device) SignUpMember(displayName string, role contract.Role) *Device {
 	member := d.Server.SignUp(displayName)
 	d.AddMember(d.CollectionID, member, role)
 	return member.OpenCollection(d.CollectionID)
+}
+
+// SignUpPublicViewer makes the device's collection public, and returns the device of a non-member.
+func (d *Device) SignUpPublicViewer() *Device {
+	d.t.Helper()
+	d.SetPublic(d.CollectionID, true)
+	return d.Server.SignUp("Viewer").OpenCollection(d.CollectionID)
 }
 
 // BuildPush returns the body of POST /sync. An edit without a collection gets the device's.
@@ -99,6 +114,18 @@ func (d *Device) CreateContainer(name string, parentID any) uuid.UUID {
 func (d *Device) CreateItem(name string, containerID any) uuid.UUID {
 	d.t.Helper()
 	return d.CreateEntity("item", JSON{"name": name, "containerId": containerID})
+}
+
+// CreateItems creates itemCount items with the same values, and returns their IDs.
+func (d *Device) CreateItems(itemCount int, values JSON) []uuid.UUID {
+	d.t.Helper()
+	creations, ids := make([]Edit, itemCount), make([]uuid.UUID, itemCount)
+	for index := range creations {
+		creations[index] = NewCreation("item", values)
+		ids[index] = creations[index].EntityID
+	}
+	d.Apply(creations...)
+	return ids
 }
 
 // CreateField creates a field of fieldType.

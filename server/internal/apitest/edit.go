@@ -41,6 +41,16 @@ func NewItemUpdate(itemID uuid.UUID, values JSON) Edit {
 	return NewEdit("update", "item", itemID, values)
 }
 
+// NewItemDeletion returns an edit that deletes an item.
+func NewItemDeletion(itemID uuid.UUID) Edit {
+	return NewEdit("delete", "item", itemID, nil)
+}
+
+// NewRestoration returns an edit that restores an item or a container.
+func NewRestoration(entityType string, entityID uuid.UUID) Edit {
+	return NewEdit("restore", entityType, entityID, nil)
+}
+
 // NewIncrement returns an edit that adds delta to one value of an item.
 func NewIncrement(itemID, fieldID uuid.UUID, delta float64) Edit {
 	return NewEdit("increment", "item", itemID, JSON{ValueKey(fieldID): delta})

@@ -13,12 +13,14 @@ import (
 	"stowbook.app/server/internal/auth"
 	"stowbook.app/server/internal/backup"
 	"stowbook.app/server/internal/collection"
+	"stowbook.app/server/internal/editlog"
 	"stowbook.app/server/internal/explore"
 	"stowbook.app/server/internal/mail"
 	"stowbook.app/server/internal/media"
 	"stowbook.app/server/internal/ratelimit"
 	"stowbook.app/server/internal/realtime"
 	"stowbook.app/server/internal/sharing"
+	"stowbook.app/server/internal/trash"
 	"stowbook.app/server/internal/worker"
 )
 
@@ -53,7 +55,9 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 		Photos:         photos,
 		Backups:        backup.NewService(a.db, a.broker, photos, a.config.MaxBackupBytes),
 		Hub:            a.hub,
+		EditLog:        editlog.NewService(a.db, collections),
 
+		DB:             a.db,
 		CheckHealth:    a.checkHealth,
 		RequestLimiter: limits.NewRequestLimiter(),
 		Metrics:        a.metrics,
@@ -65,6 +69,7 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 		{Name: "auth:delete-expired", Interval: 10 * time.Minute, Run: accounts.DeleteExpired},
 		{Name: "invites:expire", Interval: 10 * time.Minute, Run: shares.ExpireInvites},
 	}
+	a.Jobs = append(a.Jobs, trash.NewPurger(a.db, collections).ListJobs()...)
 	return server, nil
 }
 
