@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
@@ -22,12 +23,15 @@ export interface MenuOptions {
   subtitle?: string;
   /** `false` entries are skipped, so that `canEdit && {…}` can be listed. */
   actions: readonly (MenuAction | false)[];
+  /** Follows the actions. It receives the function that closes the menu. */
+  renderFooter?: (closeMenu: () => void) => ReactNode;
 }
 
 export function ActionMenu({
   title,
   subtitle,
   actions,
+  renderFooter,
   onClose,
 }: MenuOptions & { onClose: () => void }): ReactNode {
   const listedActions = actions.filter(action => action !== false);
@@ -39,12 +43,13 @@ export function ActionMenu({
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       {groups.map((group, groupIndex) => (
-        <Card key={groupIndex} style={{ marginBottom: 16 }}>
+        <Card key={groupIndex} style={styles.group}>
           {group.map((action, index) => (
             <MenuRow key={index} action={action} onClose={onClose} />
           ))}
         </Card>
       ))}
+      {renderFooter?.(onClose)}
     </Sheet>
   );
 }
@@ -76,3 +81,5 @@ function MenuRow({
     <OptionRow {...rowProps} isSelected={isSelected} />
   );
 }
+
+const styles = StyleSheet.create({ group: { marginBottom: 16 } });
