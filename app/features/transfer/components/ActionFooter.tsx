@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps, ProgressBar, Text } from '@app/components';
+import { createStylesHook, metrics } from '@app/theme';
+
+interface ActionFooterProps extends ButtonProps {
+  /** Says why the button is disabled, or what is running. */
+  message?: string | null;
+  /** From 0 to 1. Shows a bar, which `message` labels. */
+  progress?: number;
+}
+
+/** A screen's main action, for the `footer` of `TransferScreen`. */
+export function ActionFooter({
+  message,
+  progress,
+  ...buttonProps
+}: ActionFooterProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      {message ? (
+        <Text
+          aria-live="polite"
+          variant="caption"
+          color="secondaryText"
+          align="center"
+        >
+          {message}
+        </Text>
+      ) : null}
+      {progress !== undefined && (
+        <ProgressBar label={message ?? buttonProps.title} progress={progress} />
+      )}
+      <Button {...buttonProps} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  footer: {
+    gap: 10,
+    paddingHorizontal: metrics.margin,
+    paddingVertical: 12,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,32 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { type Submission, useSubmission } from '@app/hooks/useSubmission';
+
+import type { TaskContext } from '../checkpoint';
+
+export interface Task extends Omit<Submission, 'submit'> {
+  /** Runs `action` unless one is running. A rejection becomes `error`. */
+  start: (action: (context: TaskContext) => Promise<unknown>) => void;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+/** Tracks a long action that the user starts. Leaving the screen aborts it. */
+export function useTask(describeError: (error: unknown) => string): Task {
+  const { submit, isBusy, error } = useSubmission(describeError);
+  const [progress, setProgress] = useState(0);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const start: Task['start'] = action =>
+    void submit(() => {
+      controllerRef.current = new AbortController();
+      setProgress(0);
+      return action({
+        signal: controllerRef.current.signal,
+        onProgress: setProgress,
+      });
+    });
+
+  return { start, isBusy, progress, error };
+}

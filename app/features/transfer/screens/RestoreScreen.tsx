@@ -1,0 +1,140 @@
+import { type ReactNode, useState } from 'react';
+
+import { getErrorText, hasErrorCode } from '@app/api/errors';
+import { ActionRow, Card, EmptyState } from '@app/components';
+import { useSession } from '@app/features/session/hooks';
+import {
+  useIsOnline,
+  useRefresh,
+  useShowNotice,
+} from '@app/features/sync/hooks';
+import type { ScreenProps } from '@app/navigation/types';
+import { useServices } from '@app/services';
+import type { PickedDocument } from '@app/services/types';
+import { generateId } from '@data/ids';
+
+import { uploadBackup } from '../backupRequests';
+import type { TaskContext } from '../checkpoint';
+import { ActionFooter } from '../components/ActionFooter';
+import { FeatureRow } from '../components/FeatureRow';
+import { TransferScreen } from '../components/TransferScreen';
+import { useTask } from '../hooks/useTask';
+
+interface ChosenBackup {
+  document: PickedDocument;
+  /** Kept across retries, so that a lost response makes no second collection. */
+  collectionId: string;
+}
+
+function describeRestoreError(error: unknown): string {
+  if (hasErrorCode(error, 'unreachable')) {
+    return 'Can’t reach server. If the upload finished, the collection will still appear. Trying again won’t make a second one.';
+  }
+  return hasErrorCode(error, 'limit_exceeded')
+    ? 'This backup holds more than the server allows.'
+    : getErrorText(error);
+}
+
+export function RestoreScreen({
+  navigation,
+}: ScreenProps<'Restore'>): ReactNode {
+  const services = useServices();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const { refresh } = useRefresh();
+  const showNotice = useShowNotice();
+  const task = useTask(describeRestoreError);
+  const [backup, setBackup] = useState<ChosenBackup>();
+
+  async function pickBackup(): Promise<void> {
+    const document = await services.documentPicker.pickDocument('zip');
+    if (document) {
+      setBackup({ document, collectionId: generateId() });
+    }
+  }
+
+  async function restoreBackup(
+    { document, collectionId }: ChosenBackup,
+    { signal, onProgress }: TaskContext,
+  ): Promise<void> {
+    const { id, name } = await uploadBackup(services, collectionId, document, {
+      headers: session.getAuthHeaders(),
+      signal,
+      onProgress: (sentBytes, totalBytes) =>
+        onProgress(sentBytes / (totalBytes ?? document.sizeBytes)),
+    });
+    await services.files.deleteFile(document.uri);
+    await refresh();
+    showNotice(`Restored “${name}”`);
+    if (!signal.aborted) {
+      navigation.navigate('Container', { collectionId: id, containerId: null });
+    }
+  }
+
+  const isRestoring = task.isBusy && backup !== undefined;
+  return (
+    <TransferScreen
+      title="Restore"
+      error={task.error}
+      footer={
+        <ActionFooter
+          title={backup ? 'Restore as a new collection' : 'Choose a backup'}
+          message={
+            isOnline ? null : 'You’re offline. Restoring needs a connection.'
+          }
+          {...(isRestoring && {
+            message: task.progress < 1 ? 'Uploading…' : 'Restoring…',
+            progress: task.progress,
+          })}
+          disabled={!isOnline}
+          isBusy={task.isBusy}
+          onPress={() =>
+            task.start(context =>
+              backup ? restoreBackup(backup, context) : pickBackup(),
+            )
+          }
+        />
+      }
+    >
+      <EmptyState
+        icon="backup-restore"
+        title="Restore a backup"
+        message="Choose a ZIP file that was made with Backup in a collection’s settings."
+      />
+      {backup && (
+        <Card>
+          <FeatureRow
+            icon="folder-zip-outline"
+            tint="blue"
+            title={backup.document.name}
+          />
+          <ActionRow
+            title="Choose another file"
+            disabled={task.isBusy}
+            onPress={() => task.start(pickBackup)}
+          />
+        </Card>
+      )}
+      <Card>
+        <FeatureRow
+          icon="plus-box-multiple-outline"
+          tint="green"
+          title="Makes a new collection"
+          subtitle="The ones you have now stay as they are"
+        />
+        <FeatureRow
+          icon="image-multiple-outline"
+          tint="pink"
+          title="Brings everything back"
+          subtitle="Items, photos, containers and fields"
+        />
+        <FeatureRow
+          icon="lock-outline"
+          tint="purple"
+          title="Starts private"
+          subtitle="You own it, and can invite people again"
+        />
+      </Card>
+    </TransferScreen>
+  );
+}
