@@ -34,3 +34,12 @@ export const serverApi = createApi({
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });
+
+/** The tags of an endpoint whose argument names a collection. */
+export function getCollectionTags(
+  _result: unknown,
+  _error: unknown,
+  { collectionId }: { collectionId: string },
+): { type: 'Collection'; id: string }[] {
+  return [{ type: 'Collection', id: collectionId }];
+}

@@ -1,4 +1,4 @@
-import { serverApi } from '@app/api/serverApi';
+import { getCollectionTags, serverApi } from '@app/api/serverApi';
 import type { Schemas } from '@app/api/types';
 
 interface CollectionReference {
@@ -7,14 +7,6 @@ interface CollectionReference {
 
 interface MemberReference extends CollectionReference {
   userId: string;
-}
-
-function getCollectionTags(
-  _result: unknown,
-  _error: unknown,
-  { collectionId }: CollectionReference,
-): { type: 'Collection'; id: string }[] {
-  return [{ type: 'Collection', id: collectionId }];
 }
 
 export const {
