@@ -55,7 +55,10 @@ function describeSubjects(action: Action, locale: string): string {
 }
 
 /** Returns the line "A, B, C and 27 more" for a bulk action. */
-function listSubjectNames({ count, subjects }: Action, locale: string): string[] {
+function listSubjectNames(
+  { count, subjects }: Action,
+  locale: string,
+): string[] {
   const names = subjects.map(({ name }) => name).filter(Boolean);
   if (count === 1 || names.length === 0) {
     return [];

@@ -73,8 +73,16 @@ function describeChange(
   const field = context.fields[parseValueKey(key) ?? ''];
   if (field) {
     const format = (raw: unknown): string =>
-      formatValue(field, (raw as FieldValue | null) ?? undefined, context.locale);
-    return describeTransition(field.label, format(previousValue), format(value));
+      formatValue(
+        field,
+        (raw as FieldValue | null) ?? undefined,
+        context.locale,
+      );
+    return describeTransition(
+      field.label,
+      format(previousValue),
+      format(value),
+    );
   }
   const tag = parseTagKey(key);
   if (tag !== undefined) {

@@ -10,7 +10,11 @@ type Change = Schemas['ActivityChange'];
 
 const CONTEXT: ChangeContext = {
   fields: indexById([
-    buildField('price', { label: 'Price', type: 'number' }, { prefix: '€', decimals: 2 }),
+    buildField(
+      'price',
+      { label: 'Price', type: 'number' },
+      { prefix: '€', decimals: 2 },
+    ),
     buildField('portions', { label: 'Portions', type: 'number' }),
   ]),
   collectionName: 'Freezer',
@@ -18,9 +22,16 @@ const CONTEXT: ChangeContext = {
   locale: 'en-US',
 };
 
-const THREE_SUBJECTS = ['Soup', 'Peas', 'Stock'].map(name => ({ id: name, name }));
+const THREE_SUBJECTS = ['Soup', 'Peas', 'Stock'].map(name => ({
+  id: name,
+  name,
+}));
 
-function buildChange(key: string, previousValue: unknown, value: unknown): Change {
+function buildChange(
+  key: string,
+  previousValue: unknown,
+  value: unknown,
+): Change {
   return { key, previousValue, value };
 }
 
@@ -51,37 +62,95 @@ function describeActions(
 
 test.each<[string, Partial<Action>, string[]]>([
   ['added “Soup”', { operation: 'create' }, []],
-  ['restored the container “Soup”', { entityType: 'container', operation: 'restore' }, []],
-  ['deleted an item', { operation: 'delete', subjects: [{ id: 'purged', name: '' }] }, []],
+  [
+    'restored the container “Soup”',
+    { entityType: 'container', operation: 'restore' },
+    [],
+  ],
+  [
+    'deleted an item',
+    { operation: 'delete', subjects: [{ id: 'purged', name: '' }] },
+    [],
+  ],
   [
     'deleted the container “Soup”',
-    { entityType: 'container', operation: 'delete', changes: [buildChange('deleteMode', null, 'recursive')] },
+    {
+      entityType: 'container',
+      operation: 'delete',
+      changes: [buildChange('deleteMode', null, 'recursive')],
+    },
     ['With everything inside'],
   ],
-  ['renamed “Broth” to “Soup”', { changes: [buildChange('name', 'Broth', 'Soup')] }, []],
-  ['moved “Soup” to Top drawer', { changes: [buildChange('containerId', null, 'drawer')] }, ['From Freezer']],
-  ['moved “Soup” to Freezer', { changes: [buildChange('containerId', 'purged', null)] }, ['From a deleted container']],
+  [
+    'renamed “Broth” to “Soup”',
+    { changes: [buildChange('name', 'Broth', 'Soup')] },
+    [],
+  ],
+  [
+    'moved “Soup” to Top drawer',
+    { changes: [buildChange('containerId', null, 'drawer')] },
+    ['From Freezer'],
+  ],
+  [
+    'moved “Soup” to Freezer',
+    { changes: [buildChange('containerId', 'purged', null)] },
+    ['From a deleted container'],
+  ],
   [
     'moved 5,000 items to Top drawer',
-    { count: 5000, subjects: THREE_SUBJECTS, changes: [buildChange('containerId', null, 'drawer')] },
+    {
+      count: 5000,
+      subjects: THREE_SUBJECTS,
+      changes: [buildChange('containerId', null, 'drawer')],
+    },
     ['Soup, Peas, Stock and 4,997 more'],
   ],
   [
     'edited 3 items',
-    { count: 3, subjects: THREE_SUBJECTS, changes: [buildChange('tags.homemade', null, true)] },
+    {
+      count: 3,
+      subjects: THREE_SUBJECTS,
+      changes: [buildChange('tags.homemade', null, true)],
+    },
     ['Tagged “homemade”', 'Soup, Peas, Stock'],
   ],
-  ['took 1 from “Soup”', { operation: 'increment', changes: [buildChange('values.portions', 4, 3)] }, ['Portions: 4 → 3']],
-  ['added 2 to “Soup”', { operation: 'increment', changes: [buildChange('values.portions', null, 2)] }, ['Portions: 2']],
-  ['reordered the field “Soup”', { entityType: 'field', changes: [buildChange('order', 0, 1)] }, []],
+  [
+    'took 1 from “Soup”',
+    { operation: 'increment', changes: [buildChange('values.portions', 4, 3)] },
+    ['Portions: 4 → 3'],
+  ],
+  [
+    'added 2 to “Soup”',
+    {
+      operation: 'increment',
+      changes: [buildChange('values.portions', null, 2)],
+    },
+    ['Portions: 2'],
+  ],
+  [
+    'reordered the field “Soup”',
+    { entityType: 'field', changes: [buildChange('order', 0, 1)] },
+    [],
+  ],
   [
     'edited the field “Soup”',
     { entityType: 'field', changes: [buildChange('mandatory', false, true)] },
     ['Mandatory turned on'],
   ],
-  ['edited the collection', { entityType: 'collection', changes: [buildChange('icon', 'archive', 'book')] }, ['Icon changed']],
+  [
+    'edited the collection',
+    {
+      entityType: 'collection',
+      changes: [buildChange('icon', 'archive', 'book')],
+    },
+    ['Icon changed'],
+  ],
   ['added a photo to “Soup”', { entityType: 'photo', operation: 'create' }, []],
-  ['removed 2 photos from “Soup”', { entityType: 'photo', operation: 'delete', count: 2 }, []],
+  [
+    'removed 2 photos from “Soup”',
+    { entityType: 'photo', operation: 'delete', count: 2 },
+    [],
+  ],
 ])('says "%s"', (phrase, action, details) => {
   expect(describeActions([action])).toMatchObject({ phrase, details });
 });
@@ -89,13 +158,17 @@ test.each<[string, Partial<Action>, string[]]>([
 test("shows values in their field's format", () => {
   const changes = [buildChange('values.price', 0, 1234.5)];
 
-  expect(describeActions([{ changes }]).details).toEqual(['Price: €0.00 → €1,234.50']);
+  expect(describeActions([{ changes }]).details).toEqual([
+    'Price: €0.00 → €1,234.50',
+  ]);
 });
 
 test('says what a cleared value was', () => {
   const changes = [buildChange('description', 'Spicy', '')];
 
-  expect(describeActions([{ changes }]).details).toEqual(['Description cleared (was Spicy)']);
+  expect(describeActions([{ changes }]).details).toEqual([
+    'Description cleared (was Spicy)',
+  ]);
 });
 
 test('omits the value of a field that the device does not have', () => {

@@ -88,8 +88,13 @@ export function TimelineScreen<Entry extends { id: string }>({
       title={title}
       titleMode="large"
       header={
-        dates.length > 0 && introduction !== undefined && (
-          <Text variant="callout" color="secondaryText" style={styles.introduction}>
+        dates.length > 0 &&
+        introduction !== undefined && (
+          <Text
+            variant="callout"
+            color="secondaryText"
+            style={styles.introduction}
+          >
             {introduction}
           </Text>
         )
@@ -113,7 +118,9 @@ export function TimelineScreen<Entry extends { id: string }>({
         data: entries,
         keyExtractor: entry => entry.id,
         renderItem: ({ item, index }) => <>{renderCell(item, index)}</>,
-        onEndReached: query.hasNextPage ? () => query.fetchNextPage() : undefined,
+        onEndReached: query.hasNextPage
+          ? () => query.fetchNextPage()
+          : undefined,
         ListEmptyComponent: <>{renderEmptyList()}</>,
         ListFooterComponent: query.isFetchingNextPage ? (
           <ActivityIndicator aria-label="Loading more" />

@@ -36,19 +36,29 @@ function createServices(entries: Partial<TrashEntry>[]): FakeServices {
   return services;
 }
 
-function renderTrash(services: FakeServices, role: Role = 'WRITE'): Promise<TestScreen> {
+function renderTrash(
+  services: FakeServices,
+  role: Role = 'WRITE',
+): Promise<TestScreen> {
   const content = buildContent({});
   return renderScreen(
     'Trash',
     { collectionId: 'collection' },
-    { services, collections: [{ ...content, collection: { ...content.collection, role } }] },
+    {
+      services,
+      collections: [
+        { ...content, collection: { ...content.collection, role } },
+      ],
+    },
   );
 }
 
 test('shows what a container holds, who deleted it and the days left', async () => {
   await renderTrash(createServices([{}]));
 
-  expect(await screen.findByText('12 items · 1 container · From Europe')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('12 items · 1 container · From Europe'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('30 days left · By Ben')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
@@ -87,7 +97,9 @@ test('Retry loads the list after a failure', async () => {
   const services = createScreenServices();
   await renderTrash(services);
   await screen.findByText(/Can't reach server/);
-  services.transport.stubRoute(ROUTE, { body: { entries: [], nextCursor: null } });
+  services.transport.stubRoute(ROUTE, {
+    body: { entries: [], nextCursor: null },
+  });
 
   await pressControl('Retry');
 
