@@ -46,13 +46,6 @@ func (c *Client) WithServer(server *Server) *Client {
 	return &copied
 }
 
-// WithTest returns a client with the same session that reports failures to a subtest.
-func (c *Client) WithTest(t testing.TB) *Client {
-	copied := *c
-	copied.t = t
-	return &copied
-}
-
 // Get sends a GET request.
 func (c *Client) Get(path string) *Response {
 	c.t.Helper()

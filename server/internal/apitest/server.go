@@ -107,7 +107,7 @@ func (e *Environment) StartInstance(overrides ...Settings) *Server {
 	go func() { result <- instance.Serve(ctx, listeners) }()
 	server := &Server{Environment: e, URL: "http://" + listeners.API.Addr().String(), Logs: logs, jobs: instance.Jobs}
 	if listeners.Metrics != nil {
-		server.MetricsURL = "http://" + listeners.Metrics.Addr().String() + "/metrics"
+		server.MetricsURL = "http://" + listeners.Metrics.Addr().String()
 	}
 	server.Stop = sync.OnceFunc(func() {
 		cancel()
@@ -138,4 +138,11 @@ func (e *Environment) CountRows(source string, values ...any) int {
 	var count int
 	require.NoError(e.t, e.DB.Raw("SELECT count(*) FROM "+source, values...).Scan(&count).Error)
 	return count
+}
+
+// WithTest returns the same instance, whose helpers and new clients report failures to a subtest.
+func (s *Server) WithTest(t testing.TB) *Server {
+	environment, server := *s.Environment, *s
+	environment.t, server.Environment = t, &environment
+	return &server
 }
