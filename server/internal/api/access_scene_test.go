@@ -1,5 +1,19 @@
 package api_test
 
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/media/mediatest"
+)
+
 // accessScene is a new collection, and one caller who is about to use one route on it.
 type accessScene struct {
 	t      *testing.T

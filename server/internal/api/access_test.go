@@ -1,5 +1,18 @@
 package api_test
 
+import (
+	"maps"
+	"slices"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+)
+
 // The callers, in the order of accessRule.statuses.
 const (
 	signedOut = iota

@@ -1,5 +1,15 @@
 package api
 
+import (
+	"bytes"
+	"encoding/json"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
 func measureDepthWithDecoder(document []byte) int {
 	decoder := json.NewDecoder(bytes.NewReader(document))
 	decoder.UseNumber()

@@ -1,5 +1,17 @@
 package api_test
 
+import (
+	"net/http"
+	"strconv"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+)
+
 func requireRateLimited(t *testing.T, response *apitest.Response) {
 	t.Helper()
 	response.RequireError(http.StatusTooManyRequests, contract.ErrorCodeRateLimited)

@@ -1,5 +1,20 @@
 package api_test
 
+import (
+	"fmt"
+	"io"
+	"net"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+)
+
 func newJSONBody(text string) apitest.RawBody {
 	return apitest.RawBody{ContentType: "application/json", Reader: strings.NewReader(text)}
 }

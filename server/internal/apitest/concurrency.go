@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"fmt"
+	"sync"
 
 	"github.com/stretchr/testify/require"
 
@@ -32,4 +33,19 @@ func (e *Environment) WaitForBlockedSessions(sessionCount int) {
 	testsupport.WaitUntil(e.t, fmt.Sprintf("%d sessions wait for a lock", sessionCount), func() bool {
 		return e.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") >= sessionCount
 	})
+}
+
+// SendConcurrently calls send requestCount times at once, and counts the responses by status.
+func SendConcurrently(requestCount int, send func(index int) *Response) map[int]int {
+	statuses := make([]int, requestCount)
+	var group sync.WaitGroup
+	for index := range requestCount {
+		group.Go(func() { statuses[index] = send(index).Status })
+	}
+	group.Wait()
+	counts := map[int]int{}
+	for _, status := range statuses {
+		counts[status]++
+	}
+	return counts
 }

@@ -1,5 +1,11 @@
 package apitest
 
+import (
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+)
+
 // BeginTransaction starts a transaction that runs statement and stays open, holding its locks,
 // until the caller ends it or the test ends.
 func (e *Environment) BeginTransaction(statement string, values ...any) *gorm.DB {
@@ -14,4 +20,3 @@ func (e *Environment) LockCollection(collectionID uuid.UUID) *gorm.DB {
 	e.t.Helper()
 	return e.BeginTransaction("SELECT FROM collections WHERE id = ? FOR NO KEY UPDATE", collectionID)
 }
-

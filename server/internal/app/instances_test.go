@@ -1,5 +1,18 @@
 package app_test
 
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/media/mediatest"
+	"stowbook.app/server/internal/testsupport"
+)
+
 const anaEmail = "ana@example.com"
 
 func postCodeRequest(server *apitest.Server, email string) *apitest.Response {

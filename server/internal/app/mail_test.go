@@ -1,5 +1,16 @@
 package app_test
 
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/testsupport"
+)
+
 var fastMailRetries = apitest.Settings{"MAIL_RETRY_INTERVAL": "1s"}
 
 func waitForEmptyOutbox(t *testing.T, environment *apitest.Environment) {

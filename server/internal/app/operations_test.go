@@ -1,5 +1,19 @@
 package app_test
 
+import (
+	"bytes"
+	"net/http"
+	"testing"
+
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/testsupport"
+)
+
 func TestHealthIsOKWithPostgreSQLAndRedis(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)

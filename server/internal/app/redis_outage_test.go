@@ -1,5 +1,18 @@
 package app_test
 
+import (
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/apitest"
+	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/testsupport"
+)
+
 var outageModes = map[string]testsupport.ProxyMode{"down": testsupport.ProxyRefuses, "frozen": testsupport.ProxyStalls}
 
 // proxyRedis routes the instances that start from now on through a proxy.

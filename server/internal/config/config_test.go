@@ -1,5 +1,15 @@
 package config_test
 
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/config"
+)
+
 func newEnvironment() map[string]string {
 	return map[string]string{
 		"HTTP_ADDRESS":    ":8080",

@@ -1,5 +1,20 @@
 package database_test
 
+import (
+	"context"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
+
+	"stowbook.app/server/internal/config"
+	"stowbook.app/server/internal/database"
+	"stowbook.app/server/internal/testsupport"
+)
+
 func TestInstancesThatStartTogetherApplyEachMigrationOnce(t *testing.T) {
 	t.Parallel()
 	databaseURL := testsupport.CreateDatabase(t)

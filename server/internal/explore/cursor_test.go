@@ -1,5 +1,13 @@
 package explore
 
+import (
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+)
+
 func TestCursorSurvivesEncoding(t *testing.T) {
 	original := cursor{id: uuid.New(), searchName: "копеика 100%"}
 

@@ -1,5 +1,12 @@
 package mail
 
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
 const testSender = "stowbook@example.com"
 
 func TestOnlyALoopbackHostMayOmitTLS(t *testing.T) {

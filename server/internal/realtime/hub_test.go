@@ -1,5 +1,25 @@
 package realtime
 
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"net/http/httptest"
+	"slices"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stowbook.app/server/internal/contract"
+	"stowbook.app/server/internal/testsupport"
+)
+
 const smallBufferBytes = 4096
 
 // startHub serves a Hub on which every token is valid and every user sees collectionIDs. Its

@@ -1,5 +1,13 @@
 package testsupport
 
+import (
+	"context"
+	"io"
+	"net"
+	"sync"
+	"testing"
+)
+
 // ProxyMode is what a Proxy does with a connection.
 type ProxyMode int
 

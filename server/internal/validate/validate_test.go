@@ -1,5 +1,14 @@
 package validate_test
 
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"stowbook.app/server/internal/validate"
+)
+
 func TestEmailAcceptsOrdinaryAddresses(t *testing.T) {
 	for _, email := range []string{"ana@example.com", "ana.lima+coins@mail.example.co.uk", "o'neil@example.com", "ана@пример.рф"} {
 		assert.Empty(t, validate.Email(email), email)
