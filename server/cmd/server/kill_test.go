@@ -55,13 +55,13 @@ func TestKillDuringAnUploadLosesNoAcknowledgedPhotoAndRepeatsNone(t *testing.T) 
 	ana.UploadPhoto(itemID, acknowledgedID, file).RequireSuccess()
 
 	ana.Server = killWhileInserting(t, server, "photos", func() error {
-		_, err := ana.TrySend(http.MethodPost, "/items/"+itemID.String()+"/photos", UPLOADBODY)
+		_, err := ana.TrySend(http.MethodPost, apitest.PhotosPath(itemID), apitest.BuildMultipart(t, map[string]string{"publicId": interruptedID.String()}, file))
 		return err
 	})
 
 	assert.Len(t, ana.Pull().Items[itemID].Photos, 1)
 	ana.UploadPhoto(itemID, interruptedID, file).RequireSuccess()
 	assert.Len(t, ana.Pull().Items[itemID].Photos, 2)
-	ana.Get("/media/" + acknowledgedID.String()).RequireSuccess()
-	ana.Get("/media/" + interruptedID.String()).RequireSuccess()
+	ana.Get(apitest.MediaPath(acknowledgedID)).RequireSuccess()
+	ana.Get(apitest.MediaPath(interruptedID)).RequireSuccess()
 }

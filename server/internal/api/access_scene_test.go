@@ -65,9 +65,7 @@ func (s *accessScene) addOtherMember() uuid.UUID {
 }
 
 func (s *accessScene) addPhoto() uuid.UUID {
-	publicID := uuid.New()
-	s.owner.UploadPhoto(s.owner.CreateItem("5 Francs", nil), publicID, mediatest.NewJPEG(s.t, 8, 8)).RequireSuccess()
-	return publicID
+	return s.owner.AddPhoto(s.owner.CreateItem("5 Francs", nil)).PublicID
 }
 
 func newEmail() string {
@@ -91,7 +89,7 @@ func sendPhoto(s *accessScene) int {
 }
 
 func sendBackup(s *accessScene) int {
-	return s.caller.RestoreBackup(uuid.New(), s.owner.Get(apitest.CollectionPath(s.owner.CollectionID, "backup")).Body).Status
+	return s.caller.RestoreBackup(uuid.New(), s.owner.DownloadBackup(s.owner.CollectionID)).Status
 }
 
 // sendItemCreation translates the edit's rejection code to the equivalent status.

@@ -32,8 +32,6 @@ const preflightMaxAgeSeconds = 3600
 
 // Server implements the operations of the contract.
 type Server struct {
-	contract.StrictServerInterface
-
 	Auth           *auth.Service
 	Collections    *collection.Store
 	AccountDeleter *account.Deleter

@@ -4,12 +4,10 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"stowbook.app/server/internal/apitest"
 	"stowbook.app/server/internal/contract"
-	"stowbook.app/server/internal/media/mediatest"
 	"stowbook.app/server/internal/testsupport"
 )
 
@@ -100,9 +98,9 @@ func TestInstancesSendEachMailOnce(t *testing.T) {
 func TestPhotoIsServedByAnotherInstance(t *testing.T) {
 	t.Parallel()
 	first, second := startTwoInstances(t)
-	ana, publicID := first.SignUpOwner("Ana"), uuid.New()
+	ana := first.SignUpOwner("Ana")
 
-	ana.UploadPhoto(ana.CreateItem("5 Francs", nil), publicID, mediatest.NewJPEG(t, 8, 8)).RequireSuccess()
+	photo := ana.AddPhoto(ana.CreateItem("5 Francs", nil))
 
-	ana.WithServer(second).Get("/media/" + publicID.String()).RequireSuccess()
+	ana.WithServer(second).Get(apitest.MediaPath(photo.PublicID)).RequireSuccess()
 }
