@@ -71,7 +71,7 @@ func TestJSONWithACharsetIsAccepted(t *testing.T) {
 
 func TestMalformedParameterIsNamed(t *testing.T) {
 	t.Parallel()
-	ana := apitest.StartOwner(t)
+	ana := apitest.Start(t).SignUpOwner("Ana")
 
 	ana.Get("/collections/17/changes").RequireFieldError("id")
 	ana.Get(apitest.CollectionPath(ana.CollectionID, "changes?since=-1")).RequireFieldError("since")
