@@ -2,6 +2,9 @@ import Big from 'big.js';
 
 import type { Cell } from './types';
 
+/** Excel stores a date as the number of days since this one. */
+export const EXCEL_EPOCH = '1899-12-30';
+
 /** A formula's first character, after any apostrophes that escape it. */
 const FORMULA_START = /^'*[=+\-@\t\r]/;
 const TEXT_FORMULA = /^="((?:[^"]|"")*)"$/;

@@ -33,6 +33,7 @@ const FRAGMENTS = [
   '1,234',
   '03/04/2021',
   '_x000A_',
+  '\u0007',
 ];
 
 function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
@@ -202,7 +203,8 @@ describe('the exported file', () => {
   it('has no formula cell in XLSX', async () => {
     const parts = unzipSync(await exportAll(content, 'xlsx'));
 
-    expect(strFromU8(parts['xl/worksheets/sheet1.xml'])).not.toContain('<f>');
-    expect(strFromU8(parts['xl/sharedStrings.xml'])).toContain('>=1+1<');
+    const sheetXml = strFromU8(parts['xl/worksheets/sheet1.xml']);
+    expect(sheetXml).not.toContain('<f>');
+    expect(sheetXml).toContain('>=1+1<');
   });
 });

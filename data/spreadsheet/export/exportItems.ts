@@ -21,8 +21,8 @@ export async function exportItems(
   const rows = await buildExportRows(
     content,
     items,
-    scaleCheckpoint(checkpoint, 0, 0.4),
+    scaleCheckpoint(checkpoint, 0, 0.2),
   );
   const writeFile = format === 'csv' ? writeCsv : writeXlsx;
-  return writeFile(rows, scaleCheckpoint(checkpoint, 0.4, 1));
+  return writeFile(rows, scaleCheckpoint(checkpoint, 0.2, 1));
 }

@@ -1,56 +1,115 @@
-import writeXlsxFile, {
-  type Cell,
-} from 'write-excel-file/universal-single-thread';
+/**
+ * Streams the sheet into the ZIP chunk by chunk. The XLSX libraries write a
+ * workbook in one call, which blocks Hermes for half a minute at 7,000 items.
+ */
+import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { countDaysBetween } from '@data/dates';
 import type { FieldValue } from '@data/model';
 
-import { forEachInChunks, scaleCheckpoint } from '../chunks';
+import { EXCEL_EPOCH, getColumnLetters } from '../cells';
+import { forEachInChunks } from '../chunks';
 import type { Checkpoint } from '../types';
 import type { ExportRows } from './buildExportRows';
+import {
+  CELL_STYLES,
+  FIXED_PARTS,
+  SHEET_END,
+  SHEET_PATH,
+  SHEET_START,
+} from './xlsxParts';
 
 /** Excel has no dates before 1900, and counts a 29 February 1900 that did not exist. */
 const FIRST_EXCEL_DATE = '1900-03-01';
-/** Excel's Text format, which keeps `007` or `=1+1` as text when the cell is edited. */
-const TEXT_FORMAT = '@';
-const NAME_COLUMN_WIDTH = 40;
-const COLUMN_WIDTH = 20;
+/** Markup, the characters that XML forbids or normalizes, and text that looks like their `_xHHHH_` escape. */
+// eslint-disable-next-line no-control-regex -- It finds the control characters to escape.
+const ESCAPED_CHARACTER =
+  /[&<>\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4})/g;
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+};
 
-function createCell(value: FieldValue, isDate: boolean): Cell {
+function escapeCharacter(character: string): string {
+  const code = character.charCodeAt(0).toString(16).toUpperCase();
+  return ENTITIES[character] ?? `_x${code.padStart(4, '0')}_`;
+}
+
+function formatCell(address: string, value: FieldValue, style: number): string {
   if (value === '') {
-    return null;
+    return '';
   }
   if (typeof value === 'number') {
-    return value;
+    return `<c r="${address}"><v>${value}</v></c>`;
   }
-  return isDate && value >= FIRST_EXCEL_DATE
-    ? {
-        type: Date,
-        value: new Date(`${value}T00:00:00Z`),
-        format: 'yyyy-mm-dd',
-      }
-    : { type: String, value, format: TEXT_FORMAT };
+  if (style === CELL_STYLES.date) {
+    return value < FIRST_EXCEL_DATE
+      ? formatCell(address, value, CELL_STYLES.text)
+      : `<c r="${address}" s="${style}"><v>${countDaysBetween(EXCEL_EPOCH, value)}</v></c>`;
+  }
+  const text = value.replace(ESCAPED_CHARACTER, escapeCharacter);
+  return `<c r="${address}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
+}
+
+function formatRow(
+  rowNumber: number,
+  values: readonly FieldValue[],
+  getStyle: (columnIndex: number) => number,
+): string {
+  const cells = values.map((value, index) =>
+    formatCell(getColumnLetters(index) + rowNumber, value, getStyle(index)),
+  );
+  return `<row r="${rowNumber}">${cells.join('')}</row>`;
+}
+
+function addPart(zip: Zip, path: string): ZipDeflate {
+  const part = new ZipDeflate(path, { level: 1 });
+  zip.add(part);
+  return part;
+}
+
+function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(
+    chunks.reduce((length, chunk) => length + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 export async function writeXlsx(
   { headers, dateColumnIndexes, rows }: ExportRows,
   checkpoint: Checkpoint,
 ): Promise<Uint8Array> {
-  const sheetRows: Cell[][] = [
-    headers.map(value => ({ type: String, value, fontWeight: 'bold' })),
-  ];
-  await forEachInChunks(rows, scaleCheckpoint(checkpoint, 0, 0.2), row =>
-    sheetRows.push(
-      row.map((value, index) =>
-        createCell(value, dateColumnIndexes.has(index)),
-      ),
+  const zipChunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    zipChunks.push(chunk);
+  });
+  Object.entries(FIXED_PARTS).forEach(([path, xml]) =>
+    addPart(zip, path).push(strToU8(xml), true),
+  );
+
+  const sheet = addPart(zip, SHEET_PATH);
+  const getStyle = (columnIndex: number): number =>
+    dateColumnIndexes.has(columnIndex) ? CELL_STYLES.date : CELL_STYLES.text;
+  let rowNumber = 1;
+  sheet.push(
+    strToU8(
+      SHEET_START + formatRow(rowNumber, headers, () => CELL_STYLES.header),
     ),
   );
-  const file = writeXlsxFile(sheetRows, {
-    sheet: 'Items',
-    stickyRowsCount: 1,
-    columns: headers.map((_, index) => ({
-      width: index === 0 ? NAME_COLUMN_WIDTH : COLUMN_WIDTH,
-    })),
+  await forEachInChunks(rows, checkpoint, row => {
+    rowNumber += 1;
+    sheet.push(strToU8(formatRow(rowNumber, row, getStyle)));
   });
-  return new Uint8Array(await file.toArrayBuffer());
+  sheet.push(strToU8(SHEET_END), true);
+  zip.end();
+  return concatenateBytes(zipChunks);
 }

@@ -16,10 +16,21 @@ const ENCODING_LABELS: Record<string, string> = {
   'windows-1252': 'windows-1252',
 };
 
+const SAMPLE_BLOCK_BYTES = 32_768;
+
+/** jschardet takes a second per megabyte on Hermes, so it gets the blocks where the non-ASCII text starts. */
+function getSample(bytes: Uint8Array): Uint8Array {
+  const index = Math.max(
+    0,
+    bytes.findIndex(byte => byte > 0x7f),
+  );
+  const start = index - (index % SAMPLE_BLOCK_BYTES);
+  return bytes.subarray(start, start + 2 * SAMPLE_BLOCK_BYTES);
+}
+
 export function decodeText(bytes: Uint8Array): string {
-  const { encoding } = chardet.detect(bytes, {
+  const { encoding } = chardet.detect(getSample(bytes), {
     includeEncodings: Object.keys(ENCODING_LABELS),
-    maxBytes: bytes.length,
   });
   return legacyHookDecode(
     bytes,

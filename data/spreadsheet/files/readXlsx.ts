@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { EXCEL_EPOCH } from '../cells';
 import type { Cell, Checkpoint, Sheet, SheetRow } from '../types';
 import { MAX_UNZIPPED_BYTES, SpreadsheetFileError } from './limits';
 import { appendSheetRow } from './sheetRows';
@@ -8,7 +9,7 @@ import { appendSheetRow } from './sheetRows';
 const XML_PART = /\.xml(\.rels)?$/;
 const MILLISECONDS_PER_SECOND = 1000;
 /** Excel stores a time of day as a moment on one of these days. */
-const TIME_ONLY_DAYS = ['1899-12-30', '1899-12-31'];
+const TIME_ONLY_DAYS = [EXCEL_EPOCH, '1899-12-31'];
 
 /**
  * Returns the workbook's XML in an uncompressed ZIP. read-excel-file inflates

@@ -2,7 +2,7 @@
 import { addDays, formatDate } from '@data/dates';
 import type { FieldValue } from '@data/model';
 
-import { formatPlainNumber, getCellText } from '../cells';
+import { EXCEL_EPOCH, formatPlainNumber, getCellText } from '../cells';
 import type { Cell } from '../types';
 import { parseDateText, type ParsedDate } from './dates';
 import {
@@ -21,7 +21,7 @@ export interface Notation<Parsed extends ParsedValue = ParsedValue> {
 /** The first years of the two ranges that a two-digit year can be in. */
 const RECENT_FIRST_YEAR = 1950;
 const EARLY_FIRST_YEAR = 1900;
-const EXCEL_EPOCH = '1899-12-30';
+
 /** From 1954 to 2064. */
 const DAY_NUMBER = /^[2-5]\d{4}$/;
 
