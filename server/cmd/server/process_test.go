@@ -68,7 +68,8 @@ func TestSIGTERMEndsTheProcessWithStatusZero(t *testing.T) {
 	require.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
 
 	assert.Equal(t, websocket.CloseGoingAway, socket.ReceiveCloseCode())
-	assert.NoError(t, server.command.Wait())
+	require.NoError(t, server.command.Wait())
+	assert.NotContains(t, server.Logs.String(), `"level":"ERROR"`)
 }
 
 func TestMissingSettingStopsTheProcessAndIsNamed(t *testing.T) {

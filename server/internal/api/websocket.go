@@ -4,6 +4,8 @@ import (
 	"context"
 	"net/http"
 
+	"github.com/labstack/echo/v5"
+
 	"stowbook.app/server/internal/contract"
 	"stowbook.app/server/internal/realtime"
 )
@@ -19,5 +21,13 @@ type upgradeResponse struct {
 }
 
 func (r upgradeResponse) VisitConnectWebSocketResponse(writer http.ResponseWriter) error {
-	return r.hub.Upgrade(writer, r.request)
+	if err := r.hub.Upgrade(writer, r.request); err != nil {
+		return err
+	}
+	// The handshake bypasses Echo, which would log its default status.
+	response, err := echo.UnwrapResponse(writer)
+	if err == nil {
+		response.Status, response.Committed = http.StatusSwitchingProtocols, true
+	}
+	return err
 }

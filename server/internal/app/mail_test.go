@@ -87,3 +87,16 @@ func TestRefusedRecipientIsDiscardedWithoutLoggingTheEmail(t *testing.T) {
 	assert.Contains(t, server.Logs.String(), "recipient was refused")
 	assert.NotContains(t, server.Logs.String(), testsupport.RefusedDomain)
 }
+
+func TestDeferredRecipientIsKeptAndDoesNotEndTheRun(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.Settings{"MAIL_RETRY_INTERVAL": "1h"})
+	postCodeRequest(server, "ana@"+testsupport.DeferredDomain).RequireSuccess()
+	testsupport.WaitUntil(t, "the message is rescheduled", func() bool {
+		return server.CountRows("mail_outbox WHERE next_attempt_at > now() + interval '30 minutes'") == 1
+	})
+
+	server.Stop()
+
+	assert.NotContains(t, server.Logs.String(), "job failed")
+}

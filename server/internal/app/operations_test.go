@@ -2,8 +2,12 @@ package app_test
 
 import (
 	"bytes"
+	"io"
+	"net"
 	"net/http"
+	"strings"
 	"testing"
+	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
@@ -107,4 +111,19 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 	} {
 		testsupport.WaitUntil(t, "the metrics have "+series, func() bool { return bytes.Contains(scraper.Get("/metrics").Body, []byte(series)) })
 	}
+}
+
+func TestSilentClientsAreDisconnected(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	socket := server.NewClient().DialSocket()
+	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(server.URL, "http://"))
+	require.NoError(t, err)
+	defer connection.Close()
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(testsupport.Timeout)))
+
+	_, err = connection.Read(make([]byte, 1))
+
+	require.ErrorIs(t, err, io.EOF)
+	assert.Equal(t, 4400, socket.ReceiveCloseCode())
 }

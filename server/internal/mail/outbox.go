@@ -22,6 +22,8 @@ const (
 	claimDuration = 2 * time.Minute
 	// The retry delay grows by one retry interval per attempt, up to this many intervals.
 	maxRetryIntervals = 8
+	// An SMTP reply code below this one is a temporary failure.
+	minPermanentFailureCode = 500
 )
 
 // Outbox stores messages in the caller's transaction and delivers them from a job. Bodies are
@@ -114,17 +116,20 @@ func (o *Outbox) deliverMessage(ctx context.Context, row outboxRow) error {
 		return deleteRow()
 	}
 	failure := fmt.Errorf("send message %d: %s", row.ID, strings.ReplaceAll(err.Error(), row.Recipient, "<recipient>"))
-	if isRecipientRefused(err) {
-		o.logger.WarnContext(ctx, "discarded a message whose recipient was refused", "error", failure)
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	isRecipientRefused := isSendError && sendError.Reason == gomail.ErrSMTPRcptTo
+	if !isRecipientRefused {
+		// The failure affects every message, so it ends this run.
+		return errors.Join(failure, o.reschedule(db, row))
+	}
+	o.logger.WarnContext(ctx, "the recipient was refused", "error", failure)
+	if sendError.ErrorCode() >= minPermanentFailureCode {
 		return deleteRow()
 	}
-	delay := o.retryInterval * time.Duration(min(row.AttemptCount, maxRetryIntervals))
-	return errors.Join(failure, db.Exec(
-		"UPDATE mail_outbox SET next_attempt_at = now() + make_interval(secs => ?) WHERE id = ?", delay.Seconds(), row.ID).Error)
+	return o.reschedule(db, row)
 }
 
-// isRecipientRefused reports whether the server answered RCPT TO with a permanent (5xx) failure.
-func isRecipientRefused(err error) bool {
-	sendError, ok := errors.AsType[*gomail.SendError](err)
-	return ok && sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500
+func (o *Outbox) reschedule(db *gorm.DB, row outboxRow) error {
+	delay := o.retryInterval * time.Duration(min(row.AttemptCount, maxRetryIntervals))
+	return db.Exec("UPDATE mail_outbox SET next_attempt_at = now() + make_interval(secs => ?) WHERE id = ?", delay.Seconds(), row.ID).Error
 }

@@ -42,8 +42,8 @@ func CreateDatabase(t testing.TB) string {
 	require.NoError(t, err, "DATABASE_URL must be a URL")
 
 	name := newResourceName()
-	executeSQL(t, adminURL, "CREATE DATABASE "+name)
-	t.Cleanup(func() { executeSQL(t, adminURL, "DROP DATABASE "+name+" WITH (FORCE)") })
+	ExecuteSQL(t, adminURL, "CREATE DATABASE "+name)
+	t.Cleanup(func() { ExecuteSQL(t, adminURL, "DROP DATABASE "+name+" WITH (FORCE)") })
 	databaseURL.Path = "/" + name
 	return databaseURL.String()
 }
@@ -72,7 +72,8 @@ func acquireSlot(t testing.TB) {
 	})
 }
 
-func executeSQL(t testing.TB, databaseURL, statement string) {
+// ExecuteSQL runs one or more statements on a connection of its own.
+func ExecuteSQL(t testing.TB, databaseURL, statement string) {
 	t.Helper()
 	ctx := context.WithoutCancel(t.Context())
 	connection, err := pgx.Connect(ctx, databaseURL)

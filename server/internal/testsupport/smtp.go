@@ -14,8 +14,11 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// RefusedDomain is the domain whose recipients the SMTP server refuses permanently.
-const RefusedDomain = "refused.example.com"
+// The SMTP server refuses the recipients of these domains, permanently and temporarily.
+const (
+	RefusedDomain  = "refused.example.com"
+	DeferredDomain = "deferred.example.com"
+)
 
 // Mail is a decoded message.
 type Mail struct {
@@ -81,6 +84,9 @@ func (s *smtpSession) Logout() error                        { return nil }
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if strings.HasSuffix(recipient, "@"+RefusedDomain) {
 		return &smtp.SMTPError{Code: 550, Message: "no such user: " + recipient}
+	}
+	if strings.HasSuffix(recipient, "@"+DeferredDomain) {
+		return &smtp.SMTPError{Code: 450, Message: "try again later"}
 	}
 	s.recipients = append(s.recipients, recipient)
 	return nil

@@ -3,7 +3,6 @@ package worker
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -15,7 +14,6 @@ import (
 )
 
 const (
-	concurrency     = 4
 	pollInterval    = 200 * time.Millisecond
 	triggerTimeout  = time.Second
 	shutdownTimeout = 5 * time.Second
@@ -39,7 +37,7 @@ type Worker struct {
 }
 
 // New returns a Worker whose queue is named namespace. Trigger uses requestClient, which must fail
-// fast; Run uses its own client, built from redisOptions.
+// fast; Run uses its own clients, built from redisOptions.
 func New(redisOptions redis.Options, requestClient *redis.Client, namespace string, metrics *telemetry.Metrics, logger *slog.Logger) *Worker {
 	return &Worker{
 		redisOptions: redisOptions,
@@ -61,24 +59,25 @@ func (w *Worker) Trigger(ctx context.Context, jobName string) {
 
 // Run schedules and processes jobs until ctx is done, then waits for the running ones.
 func (w *Worker) Run(ctx context.Context, jobs []Job) error {
-	options := w.redisOptions
-	client := redis.NewClient(&options)
-	return errors.Join(w.runWithClient(ctx, client, jobs), client.Close())
-}
-
-func (w *Worker) runWithClient(ctx context.Context, client *redis.Client, jobs []Job) error {
+	connector := redisConnector(func() *redis.Client {
+		client := redis.NewClient(new(w.redisOptions))
+		// If Redis is frozen, asynq's shutdown waits for one timeout after another until the client closes.
+		context.AfterFunc(ctx, func() { time.AfterFunc(shutdownTimeout, func() { _ = client.Close() }) })
+		return client
+	})
 	logger := asynqLogger{w.logger.With("component", "asynq")}
-	scheduler := asynq.NewSchedulerFromRedisClient(client, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
+	scheduler := asynq.NewScheduler(connector, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
 	handlers := asynq.NewServeMux()
 	for _, job := range jobs {
-		handlers.HandleFunc(job.Name, w.newHandler(job))
+		handlers.Handle(job.Name, &jobRunner{job: job, metrics: w.metrics, logger: w.logger})
 		if _, err := scheduler.Register("@every "+job.Interval.String(), w.newTask(job.Name)); err != nil {
 			return fmt.Errorf("schedule job %s: %w", job.Name, err)
 		}
 	}
 
-	server := asynq.NewServerFromRedisClient(client, asynq.Config{
-		Concurrency:       concurrency,
+	server := asynq.NewServer(connector, asynq.Config{
+		// Each job occupies at most one slot, and the extra one takes the repeated tasks.
+		Concurrency:       len(jobs) + 1,
 		Queues:            map[string]int{w.queue: 1},
 		TaskCheckInterval: pollInterval,
 		ShutdownTimeout:   shutdownTimeout,
@@ -103,15 +102,9 @@ func (w *Worker) newTask(jobName string) *asynq.Task {
 	return asynq.NewTask(jobName, nil, asynq.Queue(w.queue), asynq.MaxRetry(0))
 }
 
-// newHandler logs a failure instead of returning it: the next scheduled run is the retry, and
-// asynq would keep each failed task for 90 days.
-func (w *Worker) newHandler(job Job) asynq.HandlerFunc {
-	return func(ctx context.Context, _ *asynq.Task) error {
-		err := job.Run(ctx)
-		w.metrics.ObserveJobRun(job.Name, err)
-		if err != nil && !errors.Is(ctx.Err(), context.Canceled) {
-			w.logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
-		}
-		return nil
-	}
+// redisConnector implements asynq.RedisConnOpt, so that asynq reads REDIS_URL as go-redis does.
+type redisConnector func() *redis.Client
+
+func (connect redisConnector) MakeRedisClient() any {
+	return connect()
 }
