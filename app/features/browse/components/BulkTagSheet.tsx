@@ -91,7 +91,7 @@ export function BulkTagSheet({
         <FormInputRow
           control={control}
           name="tag"
-          label="Tag"
+          label="Tag name"
           placeholder="Type a tag"
           autoCapitalize="none"
           autoCorrect={false}

@@ -9,7 +9,7 @@ import type { ItemFilter } from '@data/filters';
 import type { CollectionContent, Field, Item } from '@data/model';
 import { countTags } from '@data/tags';
 
-import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
+import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { useSheet } from '../hooks/useSheet';
 import { describeFilter } from '../itemText';
 import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';
@@ -91,7 +91,7 @@ export function FilterBar({
       actions: [
         ...fields.map(field => ({
           title: field.label,
-          icon: FIELD_TYPE_ICONS[field.type],
+          icon: FIELD_TYPES[field.type].icon,
           onPress: () => openFilterSheet(field),
         })),
         fields.some(field => field.mandatory) && {

@@ -9,7 +9,7 @@ import { listFields } from '@data/fields';
 import type { CollectionContent, Item } from '@data/model';
 import { formatCount } from '@data/numbers';
 
-import { FIELD_TYPE_ICONS } from '../fieldTypeIcons';
+import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { useBulkSave } from '../hooks/useBulkSave';
 import type { ItemActions } from '../hooks/useItemActions';
 import { useSheet } from '../hooks/useSheet';
@@ -66,7 +66,7 @@ export function SelectionToolbar({
       title: 'Set which field?',
       actions: fields.map(field => ({
         title: field.label,
-        icon: FIELD_TYPE_ICONS[field.type],
+        icon: FIELD_TYPES[field.type].icon,
         onPress: () =>
           openSheet(close => (
             <BulkValueSheet {...getSheetProps(close)} field={field} />
