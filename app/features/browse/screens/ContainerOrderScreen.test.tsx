@@ -18,7 +18,7 @@ function listNames(app: TestScreen): string[] {
 test('a moved container keeps its new position', async () => {
   const app = await openOrder([buildContainer('Attic'), buildContainer('Garage')]);
 
-  await pressControl(/(Move|Reorder) Garage/);
+  await pressControl('Reorder Garage');
   await pressControl('Move to top');
 
   await waitFor(() => expect(listNames(app)).toEqual(['Garage', 'Attic']));

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { addDays, toCalendarDate } from '@data/dates';
 import type { CollectionContent } from '@data/model';
 import { getItem, listItems } from '@data/shards';
-import { listRowNames, longPressRow, withRole } from '@dev/testing/browse';
+import { listRowNames, longPressRow, pickContainer, withRole } from '@dev/testing/browse';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen } from '@dev/testing/render';
 import { buildContainer, buildContainerChain, buildContent, buildField, buildItem } from '@dev/testing/rows';
@@ -161,7 +161,7 @@ describe('a container', () => {
   test('moves into another', async () => {
     const app = await choose('Move');
 
-    await pressControl(/^Asia$/);
+    await pickContainer('Asia');
 
     await waitFor(() => expect(app.getContent()?.containers.Europe?.parentId).toBe('Asia'));
   });
@@ -169,7 +169,7 @@ describe('a container', () => {
   test.each(['Europe', 'France'])('is refused a move into %s', async name => {
     const app = await choose('Move');
 
-    await pressControl(new RegExp(`^${name}$`));
+    await pickContainer(name);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/can't move “Europe”/);
     expect(app.listPushedEdits()).toEqual([]);
