@@ -31,7 +31,9 @@ afterEach(() => jest.restoreAllMocks());
 test('a rendering error is reported', async () => {
   const { crashReporter } = await renderFailingScreen();
 
-  expect(crashReporter.captureError).toHaveBeenCalledWith(error, { source: 'render' });
+  expect(crashReporter.captureError).toHaveBeenCalledWith(error, {
+    source: 'render',
+  });
 });
 
 test('"Start again" mounts the screens again', async () => {

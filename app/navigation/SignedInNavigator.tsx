@@ -1,23 +1,18 @@
 import {
-  type NavigationAction,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import type { PendingLink } from '@app/navigation/links';
-import {
-  getFocusedTab,
-  pushOnTab,
-  showTabRoot,
-  type StateRoute,
-} from '@app/navigation/navigationState';
-import { findRoute, listRoutes } from '@app/navigation/routes';
+import { pushOnTab } from '@app/navigation/navigationState';
+import { openInTabs } from '@app/navigation/openInTabs';
+import { listRoutes } from '@app/navigation/routes';
 import { renderScreens, Stack, STACK_OPTIONS } from '@app/navigation/Stack';
 import { StartupScreen } from '@app/navigation/StartupScreen';
 import { TabNavigator } from '@app/navigation/TabNavigator';
-import { COLLECTIONS_TAB, TABS, TABS_ROUTE_NAME } from '@app/navigation/tabs';
-import type { RootNavigationRef, RouteParams } from '@app/navigation/types';
+import { COLLECTIONS_TAB, TABS_ROUTE_NAME } from '@app/navigation/tabs';
+import type { RouteParams } from '@app/navigation/types';
 import { updateRootState } from '@app/navigation/updateRootState';
 import { useCloseRemovedCollections } from '@app/navigation/useCloseRemovedCollections';
 import { useStoredState } from '@app/navigation/useStoredState';
@@ -26,25 +21,6 @@ import { useTheme } from '@app/theme';
 interface SignedInNavigatorProps {
   userId: string;
   pendingLink: PendingLink;
-}
-
-/**
- * An action bubbles only to parent navigators, so a modal cannot reach a tab's
- * stack, nor one tab another's first screen. This completes those actions.
- */
-function openInTabs(
-  navigationRef: RootNavigationRef,
-  { payload }: NavigationAction,
-): void {
-  const { name = '', params } = (payload ?? {}) as Partial<StateRoute>;
-  const tab = TABS.find(({ rootName }) => rootName === name);
-  if (tab) {
-    updateRootState(navigationRef, root => showTabRoot(root, tab));
-  } else if (findRoute(name)?.presentation === 'push') {
-    updateRootState(navigationRef, root =>
-      pushOnTab(root, getFocusedTab(root), { name, params }),
-    );
-  }
 }
 
 /** The tabs, with the modal screens above them. */
@@ -76,7 +52,9 @@ export function SignedInNavigator({
       theme={navigationTheme}
       initialState={initialState}
       onReady={() => setIsReady(true)}
-      onUnhandledAction={action => openInTabs(navigationRef, action)}
+      onUnhandledAction={action =>
+        updateRootState(navigationRef, root => openInTabs(root, action))
+      }
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />

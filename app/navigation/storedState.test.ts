@@ -1,5 +1,9 @@
 import { pushOnTab } from '@app/navigation/navigationState';
-import { loadNavigationState, MAXIMUM_STATE_AGE_MS, saveNavigationState } from '@app/navigation/storedState';
+import {
+  loadNavigationState,
+  MAXIMUM_STATE_AGE_MS,
+  saveNavigationState,
+} from '@app/navigation/storedState';
 import { COLLECTIONS_TAB } from '@app/navigation/tabs';
 import { createFakeServices, createManualClock } from '@dev/fakes';
 
@@ -53,7 +57,9 @@ test('a failed read gives no state', async () => {
 
 test('a route with a list of item IDs is not stored', async () => {
   const exportRoute = { name: 'Export', params: { itemIds: ['ducat'] } };
-  const { services } = await createStoredState({ routes: [...state.routes, exportRoute] });
+  const { services } = await createStoredState({
+    routes: [...state.routes, exportRoute],
+  });
 
   expect(await loadNavigationState(services, 'ana')).toEqual(state);
 });

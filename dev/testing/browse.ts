@@ -5,12 +5,17 @@ import type { CollectionContent, Role } from '@data/model';
 
 type Element = ReturnType<typeof screen.getByText>;
 
-export function withRole(content: CollectionContent, role: Role | null): CollectionContent {
+export function withRole(
+  content: CollectionContent,
+  role: Role | null,
+): CollectionContent {
   return { ...content, collection: { ...content.collection, role } };
 }
 
 function getText(node: Element | string | undefined): string {
-  return typeof node === 'object' ? node.children.map(getText).join('') : (node ?? '');
+  return typeof node === 'object'
+    ? node.children.map(getText).join('')
+    : (node ?? '');
 }
 
 /** FlashList recycles its cells, so their order in the tree is not the display order. */
@@ -20,13 +25,16 @@ function getCellIndex(element: Element | null): number {
 
 function getRowName(row: Element): string {
   const texts = row.findAll(
-    (node: Element) => String(node.type) === 'Text' && !node.props['aria-hidden'],
+    (node: Element) =>
+      String(node.type) === 'Text' && !node.props['aria-hidden'],
   );
   return getText(texts[0]);
 }
 
 /** Returns the names of the rows in display order. */
-export function listRowNames(testId: 'item-row' | 'item-tile' | 'container-row'): string[] {
+export function listRowNames(
+  testId: 'item-row' | 'item-tile' | 'container-row',
+): string[] {
   return screen
     .queryAllByTestId(testId)
     .sort((left, right) => getCellIndex(left) - getCellIndex(right))

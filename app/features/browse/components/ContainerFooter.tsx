@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, CardFooter, EmptyState, Text } from '@app/components';
+import { Card, CardFooter, EmptyState, IconTile, Row } from '@app/components';
 import { useServices } from '@app/services';
 import { listContainerItems, listItemsWithin } from '@data/itemIndex';
 import type { CollectionContent } from '@data/model';
@@ -21,6 +22,7 @@ export function ContainerFooter({
   content,
   containerId,
 }: ContainerFooterProps): ReactNode {
+  const navigation = useNavigation();
   const { locale } = useServices();
   const itemsWithin = useMemo(
     () => listItemsWithin(content, containerId),
@@ -58,10 +60,29 @@ export function ContainerFooter({
   return (
     <>
       {ownItemCount === 0 && (
-        <Card padded style={styles.notice}>
-          <Text variant="callout" color="secondaryText">
-            Every item is in one of the containers above.
-          </Text>
+        <Card style={styles.notice}>
+          {containerId === null ? (
+            <Row
+              title="All items"
+              subtitle="From every container, in one list"
+              leading={
+                <IconTile
+                  icon="format-list-text"
+                  tint={collection.color}
+                  size={36}
+                />
+              }
+              chevron
+              onPress={() =>
+                navigation.navigate('AllItems', { collectionId: collection.id })
+              }
+            />
+          ) : (
+            <Row
+              title="Every item is in a container above."
+              titleColor="secondaryText"
+            />
+          )}
         </Card>
       )}
       <CardFooter>{[scopeText, ...totalTexts].join(' · ')}</CardFooter>

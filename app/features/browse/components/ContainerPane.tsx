@@ -8,9 +8,11 @@ import {
   type MenuAction,
   MoreButton,
   SectionHeader,
+  useDialogs,
 } from '@app/components';
 import { SyncBadge } from '@app/features/sync/components';
 import { useIsTablet } from '@app/hooks/useIsTablet';
+import type { StackNavigation } from '@app/navigation/types';
 import { listContainerItems } from '@data/itemIndex';
 import type { CollectionContent, Container } from '@data/model';
 import { getContainerName } from '@data/paths';
@@ -21,9 +23,9 @@ import { useContainerActions } from '../hooks/useContainerActions';
 import { useOpenContainer } from '../hooks/useOpenContainer';
 import { useSelection } from '../hooks/useSelection';
 import { useViewActions } from '../hooks/useViewActions';
+import { CollectionShortcuts } from './CollectionShortcuts';
 import { ContainerFooter } from './ContainerFooter';
 import { ContainerHeader } from './ContainerHeader';
-import { ContainerMenu } from './ContainerMenu';
 import { ContainerRow } from './ContainerRow';
 import { ItemListScreen } from './ItemListScreen';
 import { SortButton } from './SortButton';
@@ -40,11 +42,12 @@ export function ContainerPane({
   content,
   containerId,
 }: ContainerPaneProps): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const isTablet = useIsTablet();
   const { collection, containers } = content;
   const collectionId = collection.id;
   const container = containerId === null ? undefined : containers[containerId];
+  const title = getContainerName(content, containerId);
   const canEdit = hasRole(collection.role, 'WRITE');
   const children = listChildren(containers, containerId);
   const items = listContainerItems(content, containerId);
@@ -62,7 +65,7 @@ export function ContainerPane({
     (child: Container) => openContainer(child.id),
     [openContainer],
   );
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { showMenu } = useDialogs();
   const [isItemHeaderVisible, setIsItemHeaderVisible] = useState(true);
 
   function addItem(): void {
@@ -96,6 +99,21 @@ export function ContainerPane({
     ];
   }
 
+  function showContainerMenu(): void {
+    showMenu({
+      title,
+      actions: listMenuActions(),
+      renderFooter: closeMenu => (
+        <CollectionShortcuts
+          navigation={navigation}
+          content={content}
+          containerId={containerId}
+          onClose={closeMenu}
+        />
+      ),
+    });
+  }
+
   const barActions = (
     <>
       {collection.role !== null && <SyncBadge collectionId={collectionId} />}
@@ -113,7 +131,7 @@ export function ContainerPane({
       {isTablet && selectAction && (
         <BarButton title="Select" onPress={selectAction.onPress} />
       )}
-      <MoreButton onPress={() => setIsMenuOpen(true)} />
+      <MoreButton onPress={showContainerMenu} />
     </>
   );
 
@@ -122,7 +140,7 @@ export function ContainerPane({
       <ItemListScreen
         content={content}
         screen={{
-          title: getContainerName(content, containerId),
+          title,
           titleMode: 'large',
           leading: isTablet ? null : undefined,
           maxWidth: TABLET_MAX_WIDTH,
@@ -160,14 +178,6 @@ export function ContainerPane({
         selection={selection}
         onItemHeaderVisibilityChange={setIsItemHeaderVisible}
       />
-      {isMenuOpen && (
-        <ContainerMenu
-          content={content}
-          containerId={containerId}
-          actions={listMenuActions()}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
       {overlay}
     </>
   );

@@ -12,7 +12,10 @@ const freezer = buildContent({
     buildField('Portions', { type: 'number', isCount: true, showInList: true }),
     buildField('Frozen on', { type: 'date', mandatory: true }),
   ],
-  items: [buildItem('Peas', { values: { Portions: 4 } }), buildItem('Soup', { values: { Portions: 1 } })],
+  items: [
+    buildItem('Peas', { values: { Portions: 4 } }),
+    buildItem('Soup', { values: { Portions: 1 } }),
+  ],
 });
 
 function openFreezer(role: Role = 'WRITE') {
@@ -32,7 +35,11 @@ test('one tap on an incomplete item sends an increment of -1', async () => {
 
   await waitFor(() =>
     expect(app.listPushedEdits()).toMatchObject([
-      { entityId: 'Peas', operation: 'increment', changes: { 'values.Portions': { value: -1 } } },
+      {
+        entityId: 'Peas',
+        operation: 'increment',
+        changes: { 'values.Portions': { value: -1 } },
+      },
     ]),
   );
 });
@@ -44,7 +51,9 @@ test("a step re-renders only its item's row", async () => {
   await pressControl('Decrease Portions of Peas');
   await screen.findByText('3');
 
-  expect(formatRowValues.mock.calls.map(([item]) => item)).toMatchObject([{ id: 'Peas' }]);
+  expect(formatRowValues.mock.calls.map(([item]) => item)).toMatchObject([
+    { id: 'Peas' },
+  ]);
 });
 
 test('the last portion offers to remove the item', async () => {
@@ -72,7 +81,9 @@ test('a step that cannot be stored leaves the count and shows a notice', async (
   await pressControl('Decrease Portions of Peas');
 
   await waitFor(() =>
-    expect(app.runtime.store.getState().notices).toMatchObject([{ text: expect.stringMatching(/^Couldn't save/) }]),
+    expect(app.runtime.store.getState().notices).toMatchObject([
+      { text: expect.stringMatching(/^Couldn't save/) },
+    ]),
   );
   expect(screen.getByText('4')).toBeOnTheScreen();
 });

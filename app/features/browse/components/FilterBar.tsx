@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup, useDialogs } from '@app/components';
+import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
 import { listFields } from '@data/fields';
@@ -9,7 +10,6 @@ import type { ItemFilter } from '@data/filters';
 import type { CollectionContent, Field, Item } from '@data/model';
 import { countTags } from '@data/tags';
 
-import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { useSheet } from '../hooks/useSheet';
 import { describeFilter } from '../itemText';
 import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';

@@ -3,14 +3,22 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getItem, listItems } from '@data/shards';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen, type TestScreen } from '@dev/testing/render';
-import { buildContainer, buildContent, buildField, buildItem } from '@dev/testing/rows';
+import {
+  buildContainer,
+  buildContent,
+  buildField,
+  buildItem,
+} from '@dev/testing/rows';
 
 const twentyTags = Array.from({ length: 20 }, (_, index) => `tag-${index}`);
 
 /** Every item is incomplete, which no bulk action may refuse. */
 const coins = buildContent({
   containers: [buildContainer('Album')],
-  fields: [buildField('Year', { type: 'number' }), buildField('Grade', { mandatory: true })],
+  fields: [
+    buildField('Year', { type: 'number' }),
+    buildField('Grade', { mandatory: true }),
+  ],
   items: [
     buildItem('Ducat', { tags: ['gold'], values: { Year: 1500 } }),
     buildItem('Florin'),
@@ -19,7 +27,11 @@ const coins = buildContent({
 });
 
 async function startSelection(): Promise<TestScreen> {
-  const app = await renderScreen('AllItems', { collectionId: coins.collection.id }, { collections: [coins] });
+  const app = await renderScreen(
+    'AllItems',
+    { collectionId: coins.collection.id },
+    { collections: [coins] },
+  );
   await pressControl('More actions');
   await pressControl('Select items');
   return app;
@@ -111,7 +123,9 @@ test('a field is set', async () => {
   await pressControl('Set value');
   await waitForSelectionEnd();
 
-  expect(listItems(app.getContent()!).map(item => item.values.Year)).toEqual([1794, 1794, 1794]);
+  expect(listItems(app.getContent()!).map(item => item.values.Year)).toEqual([
+    1794, 1794, 1794,
+  ]);
 });
 
 test('an invalid value gets an inline error and stays in its input', async () => {

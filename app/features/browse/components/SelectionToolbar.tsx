@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text, useDialogs } from '@app/components';
+import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { useServices } from '@app/services';
 import { createStylesHook, metrics } from '@app/theme';
 import { listFields } from '@data/fields';
 import type { CollectionContent, Item } from '@data/model';
 import { formatCount } from '@data/numbers';
 
-import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { useBulkSave } from '../hooks/useBulkSave';
 import type { ItemActions } from '../hooks/useItemActions';
 import { useSheet } from '../hooks/useSheet';

@@ -9,7 +9,11 @@ import { buildContainer, buildContent } from '@dev/testing/rows';
 const content = buildContent({ containers: [buildContainer('Garage')] });
 
 function openEditor(params: Partial<RouteParams['ContainerEditor']>) {
-  return renderScreen('ContainerEditor', { collectionId: content.collection.id, ...params }, { collections: [content] });
+  return renderScreen(
+    'ContainerEditor',
+    { collectionId: content.collection.id, ...params },
+    { collections: [content] },
+  );
 }
 
 async function saveAndClose(app: TestScreen): Promise<void> {
@@ -28,7 +32,9 @@ test('a container is added to its parent, with a note', async () => {
   await enterText('Note', 'By the door');
   await saveAndClose(app);
 
-  expect(listGarageChildren(app)).toMatchObject([{ name: 'Shelf', note: 'By the door' }]);
+  expect(listGarageChildren(app)).toMatchObject([
+    { name: 'Shelf', note: 'By the door' },
+  ]);
 });
 
 test('a blank name gets an inline error', async () => {
@@ -61,7 +67,9 @@ test('a series that ends before it starts gets an inline error', async () => {
   await enterText('From', '20');
   await pressControl('Save');
 
-  expect(await screen.findByText("To can't be less than From.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("To can't be less than From."),
+  ).toBeOnTheScreen();
 });
 
 test('a rename sends only the name', async () => {

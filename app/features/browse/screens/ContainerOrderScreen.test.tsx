@@ -8,15 +8,24 @@ import { buildContainer, buildContent } from '@dev/testing/rows';
 
 function openOrder(containers: Container[]) {
   const content = buildContent({ containers });
-  return renderScreen('ContainerOrder', { collectionId: content.collection.id, parentId: null }, { collections: [content] });
+  return renderScreen(
+    'ContainerOrder',
+    { collectionId: content.collection.id, parentId: null },
+    { collections: [content] },
+  );
 }
 
 function listNames(app: TestScreen): string[] {
-  return listChildren(app.getContent()!.containers, null).map(({ name }) => name);
+  return listChildren(app.getContent()!.containers, null).map(
+    ({ name }) => name,
+  );
 }
 
 test('a moved container keeps its new position', async () => {
-  const app = await openOrder([buildContainer('Attic'), buildContainer('Garage')]);
+  const app = await openOrder([
+    buildContainer('Attic'),
+    buildContainer('Garage'),
+  ]);
 
   await pressControl('Reorder Garage');
   await pressControl('Move to top');

@@ -5,10 +5,21 @@ import { Platform } from 'react-native';
 import { addDays, toCalendarDate } from '@data/dates';
 import type { CollectionContent } from '@data/model';
 import { getItem, listItems } from '@data/shards';
-import { listRowNames, longPressRow, pickContainer, withRole } from '@dev/testing/browse';
+import {
+  listRowNames,
+  longPressRow,
+  pickContainer,
+  withRole,
+} from '@dev/testing/browse';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen } from '@dev/testing/render';
-import { buildContainer, buildContainerChain, buildContent, buildField, buildItem } from '@dev/testing/rows';
+import {
+  buildContainer,
+  buildContainerChain,
+  buildContent,
+  buildField,
+  buildItem,
+} from '@dev/testing/rows';
 
 const value = buildField(
   'Value',
@@ -16,7 +27,11 @@ const value = buildField(
   { prefix: '€', decimals: 2 },
 );
 const coins = buildContent({
-  containers: [buildContainer('Europe'), buildContainer('France', 'Europe'), buildContainer('Asia')],
+  containers: [
+    buildContainer('Europe'),
+    buildContainer('France', 'Europe'),
+    buildContainer('Asia'),
+  ],
   fields: [value],
   items: [
     buildItem('Ducat', { containerId: 'Europe', values: { Value: 1234.5 } }),
@@ -26,8 +41,15 @@ const coins = buildContent({
   ],
 });
 
-function openContainer(containerId: string | null, content: CollectionContent = coins) {
-  return renderScreen('Container', { collectionId: content.collection.id, containerId }, { collections: [content] });
+function openContainer(
+  containerId: string | null,
+  content: CollectionContent = coins,
+) {
+  return renderScreen(
+    'Container',
+    { collectionId: content.collection.id, containerId },
+    { collections: [content] },
+  );
 }
 
 describe('the list', () => {
@@ -57,7 +79,9 @@ describe('the list', () => {
   test('totals include descendants', async () => {
     await openContainer('Europe');
 
-    expect(screen.getByText('4 items in total · Value €1,244.50')).toBeOnTheScreen();
+    expect(
+      screen.getByText('4 items in total · Value €1,244.50'),
+    ).toBeOnTheScreen();
   });
 
   test('zero shows as a value', async () => {
@@ -87,7 +111,10 @@ describe('the list', () => {
 
   test('an item without a mandatory value is marked', async () => {
     const fields = [{ ...value, mandatory: true }];
-    await openContainer(null, buildContent({ fields, items: [buildItem('Ducat')] }));
+    await openContainer(
+      null,
+      buildContent({ fields, items: [buildItem('Ducat')] }),
+    );
 
     expect(screen.getByText('Incomplete')).toBeOnTheScreen();
   });
@@ -118,7 +145,9 @@ describe('the breadcrumb', () => {
 
     await pressControl('Europe', 'link');
 
-    expect(app.getCurrentRoute()?.params).toMatchObject({ containerId: 'Europe' });
+    expect(app.getCurrentRoute()?.params).toMatchObject({
+      containerId: 'Europe',
+    });
   });
 
   test('reaches a hidden level of 500', async () => {
@@ -127,11 +156,16 @@ describe('the breadcrumb', () => {
     await pressControl('Show 497 more levels', 'link');
     await pressControl(/^level-3\b/);
 
-    expect(app.getCurrentRoute()?.params).toMatchObject({ containerId: 'level-3' });
+    expect(app.getCurrentRoute()?.params).toMatchObject({
+      containerId: 'level-3',
+    });
   });
 });
 
-describe.each([['a reader', 'READ'], ['a public viewer', null]] as const)('%s', (_, role) => {
+describe.each([
+  ['a reader', 'READ'],
+  ['a public viewer', null],
+] as const)('%s', (_, role) => {
   test('sees no add buttons', async () => {
     await openContainer('Europe', withRole(coins, role));
 
@@ -163,7 +197,9 @@ describe('a container', () => {
 
     await pickContainer('Asia');
 
-    await waitFor(() => expect(app.getContent()?.containers.Europe?.parentId).toBe('Asia'));
+    await waitFor(() =>
+      expect(app.getContent()?.containers.Europe?.parentId).toBe('Asia'),
+    );
   });
 
   test.each(['Europe', 'France'])('is refused a move into %s', async name => {
@@ -180,7 +216,9 @@ describe('a container', () => {
 
     await pressControl(/Keep what's inside/);
 
-    await waitFor(() => expect(listRowNames('container-row')).toEqual(['Asia', 'France']));
+    await waitFor(() =>
+      expect(listRowNames('container-row')).toEqual(['Asia', 'France']),
+    );
     expect(listRowNames('item-row')).toEqual(['Bezant', 'Ducat', 'Florin']);
   });
 
@@ -189,7 +227,9 @@ describe('a container', () => {
 
     await pressControl(/Delete everything inside/);
 
-    await waitFor(() => expect(listRowNames('container-row')).toEqual(['Asia']));
+    await waitFor(() =>
+      expect(listRowNames('container-row')).toEqual(['Asia']),
+    );
     expect(listItems(app.getContent()!)).toEqual([]);
   });
 
@@ -213,7 +253,9 @@ describe('an item', () => {
     await enterText('Name', ' Gold ducat ');
     await pressControl('Rename');
 
-    await waitFor(() => expect(getItem(app.getContent()!, 'Ducat')?.name).toBe('Gold ducat'));
+    await waitFor(() =>
+      expect(getItem(app.getContent()!, 'Ducat')?.name).toBe('Gold ducat'),
+    );
   });
 
   test('is refused a blank name', async () => {

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { listHighlightedTexts, listRowNames } from '@dev/testing/browse';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen } from '@dev/testing/render';
-import { buildContainer, buildContent, buildField, buildItem } from '@dev/testing/rows';
+import {
+  buildContainer,
+  buildContent,
+  buildField,
+  buildItem,
+} from '@dev/testing/rows';
 
 const coins = buildContent({
   containers: [buildContainer('Europe'), buildContainer('Box 17', 'Europe')],
@@ -12,7 +17,10 @@ const coins = buildContent({
     buildField('Value', { type: 'number', searchable: false, showTotal: true }),
   ],
   items: [
-    buildItem('Копейка', { tags: ['rare'], values: { Obverse: 'Rider', Value: 5 } }),
+    buildItem('Копейка', {
+      tags: ['rare'],
+      values: { Obverse: 'Rider', Value: 5 },
+    }),
     buildItem('Écu', {
       containerId: 'Box 17',
       tags: ['rare', 'silver'],
@@ -24,7 +32,11 @@ const coins = buildContent({
 });
 
 async function searchFor(query: string) {
-  const app = await renderScreen('Search', { collectionId: coins.collection.id }, { collections: [coins] });
+  const app = await renderScreen(
+    'Search',
+    { collectionId: coins.collection.id },
+    { collections: [coins] },
+  );
   await enterText('Search Coins', query);
   return app;
 }
@@ -67,7 +79,9 @@ test('matching containers have a section of their own', async () => {
 test('a query without a match says what to try', async () => {
   await searchFor('doubloon');
 
-  expect(screen.getByText('Check the spelling, or try fewer words.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Check the spelling, or try fewer words.'),
+  ).toBeOnTheScreen();
 });
 
 test('tag filters require every chosen tag', async () => {
@@ -126,5 +140,8 @@ test('the export receives the IDs of the results', async () => {
   await pressControl('More actions');
   await pressControl('Export results');
 
-  expect(app.getCurrentRoute()).toMatchObject({ name: 'Export', params: { itemIds: ['Écu'] } });
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'Export',
+    params: { itemIds: ['Écu'] },
+  });
 });

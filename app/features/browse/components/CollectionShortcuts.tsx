@@ -1,21 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionRow, Card, type MenuAction, Sheet } from '@app/components';
+import { Card, type MenuAction } from '@app/components';
 import type { StackNavigation } from '@app/navigation/types';
 import { listDueDateFields } from '@data/dueDates';
 import type { CollectionContent } from '@data/model';
-import { getContainerName } from '@data/paths';
 import { hasRole } from '@data/roles';
 
 import { ToolButton } from './ToolButton';
 
-interface ContainerMenuProps {
+interface CollectionShortcutsProps {
+  /** Menus render outside the navigator, so the screen passes its own. */
+  navigation: StackNavigation;
   content: CollectionContent;
   containerId: string | null;
-  /** What can be done to this container and its list. */
-  actions: readonly (MenuAction | false)[];
   onClose: () => void;
 }
 
@@ -88,52 +86,34 @@ function listDestinations(
   ];
 }
 
-/** The container's own actions as rows, above a grid of the collection's other screens. */
-export function ContainerMenu({
+/** A grid of the collection's other screens, at the end of the container's menu. */
+export function CollectionShortcuts({
+  navigation,
   content,
   containerId,
-  actions,
   onClose,
-}: ContainerMenuProps): ReactNode {
-  const navigation = useNavigation<StackNavigation>();
-  const rowActions = actions.filter(action => action !== false);
+}: CollectionShortcutsProps): ReactNode {
   const destinations = listDestinations(
     navigation,
     content,
     containerId,
   ).filter(destination => destination !== false);
-
-  function runAction(action: MenuAction): void {
-    onClose();
-    action.onPress();
-  }
-
   return (
-    <Sheet title={getContainerName(content, containerId)} onClose={onClose}>
-      {rowActions.length > 0 && (
-        <Card style={styles.card}>
-          {rowActions.map(action => (
-            <ActionRow
-              key={action.title}
-              {...action}
-              onPress={() => runAction(action)}
-            />
-          ))}
-        </Card>
-      )}
-      <Card style={styles.card}>
-        <View style={styles.grid}>
-          {destinations.map(destination => (
-            <ToolButton
-              key={destination.title}
-              {...destination}
-              onPress={() => runAction(destination)}
-              style={styles.cell}
-            />
-          ))}
-        </View>
-      </Card>
-    </Sheet>
+    <Card style={styles.card}>
+      <View style={styles.grid}>
+        {destinations.map(destination => (
+          <ToolButton
+            key={destination.title}
+            {...destination}
+            onPress={() => {
+              onClose();
+              destination.onPress();
+            }}
+            style={styles.cell}
+          />
+        ))}
+      </View>
+    </Card>
   );
 }
 
