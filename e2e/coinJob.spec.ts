@@ -108,7 +108,7 @@ test('a change to all 5,000 coins is one Activity entry and one Undo', async ({
   await getButton(page, 'Select all').click();
   await getButton(page, 'Set field').click();
   await chooseInSheet(page, 'Value');
-  await page.getByLabel('Value', { exact: true }).fill('2');
+  await page.getByLabel('Value', { exact: true }).fill('0.5');
   await chooseInSheet(page, 'Set value');
   await getButton(page, 'Undo').click();
   await expect(getButton(page, 'Sync status: 10,000 pending')).toBeVisible();

@@ -78,7 +78,7 @@ function listDestinations(
       icon: 'account-multiple-outline',
       onPress: () => navigation.navigate('Members', params),
     },
-    hasRole(collection.role, 'ADMIN') && {
+    isMember && {
       title: 'Settings',
       icon: 'cog-outline',
       onPress: () => navigation.navigate('CollectionSettings', params),

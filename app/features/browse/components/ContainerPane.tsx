@@ -72,7 +72,7 @@ export function ContainerPane({
     navigation.navigate('ItemEditor', { collectionId, containerId });
   }
 
-  function leaveDeletedContainer(): void {
+  function leaveContainer(): void {
     if (isTablet) {
       openContainer(container?.parentId ?? null);
     } else {
@@ -94,7 +94,7 @@ export function ContainerPane({
             }),
         },
       ...(canEdit && container
-        ? containerActions.listMenuActions(container, leaveDeletedContainer)
+        ? containerActions.listMenuActions(container, leaveContainer)
         : []),
     ];
   }

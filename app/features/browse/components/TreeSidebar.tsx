@@ -39,7 +39,7 @@ export function TreeSidebar({
         titleMode="large"
         maxWidth={Infinity}
         actions={
-          hasRole(collection.role, 'ADMIN') && (
+          hasRole(collection.role, 'READ') && (
             <IconButton
               icon="cog-outline"
               label="Collection settings"

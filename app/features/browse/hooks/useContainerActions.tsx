@@ -17,10 +17,10 @@ import { useSaveAction } from './useSaveAction';
 import { useSheet } from './useSheet';
 
 export interface ContainerActions {
-  /** The entries that rename, annotate, move and delete `container`. */
+  /** The entries that rename, annotate, move and delete `container`. `onDelete` runs just before a deletion. */
   listMenuActions: (
     container: Container,
-    onDeleted?: () => void,
+    onDelete?: () => void,
   ) => MenuAction[];
   /** The long-press menu. */
   showContainerMenu: (container: Container) => void;
@@ -93,19 +93,18 @@ export function useContainerActions(collectionId: string): {
 
     function deleteContainer(
       container: Container,
-      onDeleted?: () => void,
+      onDelete?: () => void,
     ): void {
       const content = getContent(collectionId);
       if (!content) {
         return;
       }
-      async function saveDeletion(deleteMode: DeleteMode): Promise<void> {
+      function saveDeletion(deleteMode: DeleteMode): void {
         haptics.playEffect('warning');
-        const drafts = draftContainerDelete(container.id, deleteMode);
-        const undoMessage = `Deleted “${container.name}”`;
-        if (await saveAction(drafts, { undoMessage })) {
-          onDeleted?.();
-        }
+        onDelete?.();
+        void saveAction(draftContainerDelete(container.id, deleteMode), {
+          undoMessage: `Deleted “${container.name}”`,
+        });
       }
       const contents = describeContents(content, container.id, locale);
       showMenu({
@@ -116,7 +115,7 @@ export function useContainerActions(collectionId: string): {
             title: "Keep what's inside",
             subtitle: `Move it to ${getContainerName(content, container.parentId)}, and delete only the container.`,
             icon: 'arrow-up-left',
-            onPress: () => void saveDeletion('move_contents'),
+            onPress: () => saveDeletion('move_contents'),
           },
           {
             title: contents ? 'Delete everything inside' : 'Delete container',
@@ -125,7 +124,7 @@ export function useContainerActions(collectionId: string): {
             isDestructive: true,
             // What another member has just added to a container that looks empty is kept.
             onPress: () =>
-              void saveDeletion(contents ? 'recursive' : 'move_contents'),
+              saveDeletion(contents ? 'recursive' : 'move_contents'),
           },
         ],
       });
@@ -133,7 +132,7 @@ export function useContainerActions(collectionId: string): {
 
     function listMenuActions(
       container: Container,
-      onDeleted?: () => void,
+      onDelete?: () => void,
     ): MenuAction[] {
       const openEditor = (focusedInput: 'name' | 'note'): void =>
         navigation.navigate('ContainerEditor', {
@@ -161,7 +160,7 @@ export function useContainerActions(collectionId: string): {
           title: 'Delete',
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: () => deleteContainer(container, onDeleted),
+          onPress: () => deleteContainer(container, onDelete),
         },
       ];
     }

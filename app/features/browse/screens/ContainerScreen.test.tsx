@@ -178,7 +178,7 @@ describe.each([
 
     await pressControl('More actions');
 
-    const name = /Select|Rename|Move|Delete|Import|Trash|Settings/;
+    const name = /Select|Rename|Move|Delete|Import|Trash/;
     expect(screen.getByRole('button', { name: 'All items' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name })).toBeNull();
   });
