@@ -13,6 +13,16 @@ export function describeChangedItems(plan: ImportPlan, locale: string): string {
   return formatQuantity(plan.createdCount + plan.updatedCount, 'item', locale);
 }
 
+/** Repeats the count of rejected rows beside the Import button, where it cannot be scrolled past. */
+export function describeOmissions(
+  plan: ImportPlan,
+  locale: string,
+): string | null {
+  return plan.rejectedCount === 0
+    ? null
+    : `${formatQuantity(plan.rejectedCount, 'row', locale)} will be left out. See the summary.`;
+}
+
 export function buildUndoMessage(plan: ImportPlan, locale: string): string {
   return UNDO_MESSAGE_PREFIX + describeChangedItems(plan, locale);
 }

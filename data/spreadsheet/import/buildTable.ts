@@ -3,12 +3,10 @@ import { forEachInChunks, scaleCheckpoint, skipCheckpoint } from '../chunks';
 import { MAX_ROW_COUNT, SpreadsheetFileError } from '../files/limits';
 import { EXPORT_HEADERS } from '../headers';
 import type { Cell, Checkpoint, Sheet, SheetRow } from '../types';
-import { isUnitText } from '../values/numbers';
 import { describeColumns, findNumberNotationId } from './columns';
 import { convertInventoryExport, isInventoryExport } from './inventoryExport';
-import type { RowIssue, Table, TableRow } from './types';
-
-const TOTAL_LABEL = /^(?:(?:grand )?totals?|sum|summe|gesamt):?$/i;
+import { createRowIssue, screenRows } from './screenRows';
+import type { Table } from './types';
 
 function normalizeCell(cell: Cell, hasEscapedFormulas: boolean): Cell {
   if (typeof cell !== 'string' || cell === '') {
@@ -17,58 +15,6 @@ function normalizeCell(cell: Cell, hasEscapedFormulas: boolean): Cell {
   const text = normalizeCellText(cell);
   const unescaped = hasEscapedFormulas ? unescapeFormula(text) : text;
   return getCellText(unescaped) === '' ? '' : unescaped;
-}
-
-function hasCellsBeyond(row: TableRow, width: number): boolean {
-  return row.cells.some((cell, index) => index >= width && cell !== '');
-}
-
-/** Whether `row` is a label such as "Total" with nothing but figures beside it. */
-function isTotalsRow(row: TableRow): boolean {
-  const [label = '', ...figures] = row.cells.map(getCellText).filter(Boolean);
-  return (
-    TOTAL_LABEL.test(label) &&
-    figures.length > 0 &&
-    figures.every(text => /\d/.test(text))
-  );
-}
-
-function isUnitsRow(row: TableRow): boolean {
-  const texts = row.cells
-    .map(getCellText)
-    .filter(text => text !== '' && text !== '-');
-  return row.cells[0] === '' && texts.length > 0 && texts.every(isUnitText);
-}
-
-/** Returns a function that gives the reason why a row's cells cannot be trusted. */
-function createRowChecker(
-  rows: readonly SheetRow[],
-  headerWidth: number | null,
-  isAppExport: boolean,
-): (row: SheetRow) => string | null {
-  const overlongRows = new Set(
-    rows.filter(row => hasCellsBeyond(row, headerWidth ?? Infinity)),
-  );
-  // When most rows are longer than the header, their last columns are just unnamed.
-  const areOverlongRowsRare = overlongRows.size * 2 <= rows.length;
-  return row => {
-    if (row.fault === 'malformedQuotes') {
-      return 'A quotation mark isn’t closed, so the columns can’t be told apart.';
-    }
-    if (areOverlongRowsRare && overlongRows.has(row)) {
-      return 'It has more cells than there are headings. Text with a comma or semicolon needs quotation marks around it.';
-    }
-    if (row === rows[0] && isUnitsRow(row)) {
-      return 'It looks like a row of units, not an item.';
-    }
-    return !isAppExport && row === rows[rows.length - 1] && isTotalsRow(row)
-      ? 'It looks like a row of totals, not an item.'
-      : null;
-  };
-}
-
-function createRowIssue({ rowNumber }: SheetRow, reason: string): RowIssue {
-  return { rowNumber, columnLabel: null, reason };
 }
 
 /** Divides `sheet` at the row `headerRowNumber`, and infers the type of each column. */
@@ -107,33 +53,21 @@ export async function buildTable(
     throw new SpreadsheetFileError('tooManyRows');
   }
 
-  const headerWidth = isXlsx || headerIndex === -1 ? null : headers.length;
-  const findRowError = createRowChecker(bodyRows, headerWidth, isAppExport);
-  const errors: RowIssue[] = [];
-  const validRows: SheetRow[] = [];
-  bodyRows.forEach(row => {
-    const reason = findRowError(row);
-    if (reason === null) {
-      validRows.push(row);
-    } else {
-      errors.push(createRowIssue(row, reason));
-    }
-  });
-
+  const headerWidth = isXlsx || headerIndex === -1 ? Infinity : headers.length;
+  const { rows, errors, warnings } = screenRows(
+    bodyRows,
+    headerWidth,
+    isAppExport,
+  );
   const titleWarnings = sheet.rows
     .slice(0, Math.max(headerIndex, 0))
     .map(row =>
       createRowIssue(row, 'It is above the headings, so it is left out.'),
     );
-  const truncationWarnings = validRows
-    .filter(row => row.fault === 'truncated')
-    .map(row =>
-      createRowIssue(row, 'The file ends in the middle of this row.'),
-    );
 
   const data = isInventoryExport(headers)
-    ? convertInventoryExport(headers, validRows)
-    : { headers, rows: validRows };
+    ? convertInventoryExport(headers, rows)
+    : { headers, rows };
   const columns = await describeColumns(
     data.headers,
     data.rows,
@@ -151,6 +85,6 @@ export async function buildTable(
     columns,
     rows: data.rows,
     errors,
-    warnings: titleWarnings.concat(truncationWarnings),
+    warnings: titleWarnings.concat(warnings),
   };
 }

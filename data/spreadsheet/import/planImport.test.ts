@@ -36,6 +36,18 @@ describe('new items', () => {
     });
   });
 
+  it('get a warning when a comma may have shifted their cells', async () => {
+    const { warnings } = await planFile([
+      'Name,Maker,Notes',
+      'Rug,Ikea,',
+      'Lamp, brass,Jieldé,',
+    ]);
+
+    expect(warnings).toMatchObject([
+      { rowNumber: 3, reason: expect.stringContaining('extra cell') },
+    ]);
+  });
+
   it('go into existing containers, whatever the case', async () => {
     const content = buildContent({ containers: [buildContainer('Garage')] });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps, ProgressBar, Text } from '@app/components';
 import { createStylesHook, metrics } from '@app/theme';
@@ -43,6 +43,7 @@ const useStyles = createStylesHook(colors => ({
     gap: 10,
     paddingHorizontal: metrics.margin,
     paddingVertical: 12,
-    backgroundColor: colors.background,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
   },
 }));

@@ -3,7 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Card, FormInputRow, SkeletonRows, useEditor } from '@app/components';
+import {
+  Card,
+  FormInputRow,
+  SkeletonRows,
+  useDialogs,
+  useEditor,
+} from '@app/components';
 import { useSaveEdits } from '@app/features/sync/hooks';
 import { useServices } from '@app/services';
 import { createBlankCollection } from '@data/defaults';
@@ -18,7 +24,11 @@ import { findBlocker } from '@data/spreadsheet/import/findBlocker';
 import type { ImportPlan } from '@data/spreadsheet/import/planImport';
 
 import { useImportPlan } from '../hooks/useImportPlan';
-import { buildUndoMessage, describeChangedItems } from '../importSummary';
+import {
+  buildUndoMessage,
+  describeChangedItems,
+  describeOmissions,
+} from '../importSummary';
 import { getTransferErrorText } from '../transferErrors';
 import { ActionFooter } from './ActionFooter';
 import { ColumnsCard } from './ColumnsCard';
@@ -60,10 +70,22 @@ export function ImportEditor({
       name: destination?.collection.name ?? proposeCollectionName(file.name),
     },
   });
-  const editor = useEditor({
-    isDirty: planner.isEdited || form.formState.isDirty,
-    describeError: getTransferErrorText,
-  });
+  const isDirty = planner.isEdited || form.formState.isDirty;
+  const editor = useEditor({ isDirty, describeError: getTransferErrorText });
+  const { confirm } = useDialogs();
+
+  async function changeFile(): Promise<void> {
+    const isConfirmed =
+      !isDirty ||
+      (await confirm({
+        title: 'Choose another file?',
+        message: 'The choices you made for this one will be lost.',
+        confirmTitle: 'Choose another',
+      }));
+    if (isConfirmed) {
+      onChangeFile();
+    }
+  }
 
   async function saveImport(plan: ImportPlan, name: string): Promise<void> {
     const collectionId = content.collection.id;
@@ -76,6 +98,10 @@ export function ImportEditor({
       onProgress: setSaveProgress,
     });
     haptics.playEffect('success');
+    // Android's Back can close the screen during the save.
+    if (!navigation.isFocused()) {
+      return;
+    }
     editor.close(
       destination
         ? undefined
@@ -113,7 +139,7 @@ export function ImportEditor({
               ? `Import ${describeChangedItems(plan, locale)}`
               : 'Import'
           }
-          message={blocker}
+          message={blocker ?? (plan && describeOmissions(plan, locale))}
           {...activity}
           disabled={!plan || Boolean(blocker)}
           isBusy={editor.isBusy}
@@ -126,7 +152,11 @@ export function ImportEditor({
         />
       }
     >
-      <SourceCard file={file} planner={planner} onChangeFile={onChangeFile} />
+      <SourceCard
+        file={file}
+        planner={planner}
+        onChangeFile={() => void changeFile()}
+      />
       {!destination && (
         <Card>
           <FormInputRow

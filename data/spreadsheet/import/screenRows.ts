@@ -1,0 +1,92 @@
+import { getCellText } from '../cells';
+import type { SheetRow } from '../types';
+import { isUnitText } from '../values/numbers';
+import type { RowIssue, TableRow } from './types';
+
+const TOTAL_LABEL = /^(?:(?:grand )?totals?|sum|summe|gesamt):?$/i;
+
+const QUOTING_ADVICE = 'Text with a comma or semicolon needs quotation marks.';
+
+export interface ScreenedRows {
+  rows: TableRow[];
+  errors: RowIssue[];
+  warnings: RowIssue[];
+}
+
+/** Whether `row` is a label such as "Total" with nothing but figures beside it. */
+function isTotalsRow(row: TableRow): boolean {
+  const [label = '', ...figures] = row.cells.map(getCellText).filter(Boolean);
+  return (
+    TOTAL_LABEL.test(label) &&
+    figures.length > 0 &&
+    figures.every(text => /\d/.test(text))
+  );
+}
+
+function isUnitsRow(row: TableRow): boolean {
+  const texts = row.cells
+    .map(getCellText)
+    .filter(text => text !== '' && text !== '-');
+  return row.cells[0] === '' && texts.length > 0 && texts.every(isUnitText);
+}
+
+export function createRowIssue(
+  { rowNumber }: SheetRow,
+  reason: string,
+): RowIssue {
+  return { rowNumber, columnLabel: null, reason };
+}
+
+/**
+ * Separates the rows whose shape shows that they are not items, so that they do not affect type inference.
+ * `headerWidth` is the header's cell count in delimited text, and otherwise `Infinity`.
+ */
+export function screenRows(
+  rows: readonly SheetRow[],
+  headerWidth: number,
+  isAppExport: boolean,
+): ScreenedRows {
+  const overlongCount = rows.filter(
+    row => row.cells.length > headerWidth,
+  ).length;
+  // When most rows are longer than the header, their last columns are just unnamed.
+  const width = overlongCount * 2 > rows.length ? Infinity : headerWidth;
+
+  const findError = (row: SheetRow, index: number): string | null => {
+    if (row.fault === 'malformedQuotes') {
+      return 'A quotation mark isn’t closed, so the columns can’t be told apart.';
+    }
+    if (row.cells.slice(width).some(cell => cell !== '')) {
+      return `It has more cells than there are headings. ${QUOTING_ADVICE}`;
+    }
+    if (index === 0 && isUnitsRow(row)) {
+      return 'It looks like a row of units, not an item.';
+    }
+    return !isAppExport && index === rows.length - 1 && isTotalsRow(row)
+      ? 'It looks like a row of totals, not an item.'
+      : null;
+  };
+
+  const screened: ScreenedRows = { rows: [], errors: [], warnings: [] };
+  rows.forEach((row, index) => {
+    const error = findError(row, index);
+    if (error !== null) {
+      screened.errors.push(createRowIssue(row, error));
+      return;
+    }
+    screened.rows.push(row);
+    if (row.fault === 'truncated') {
+      screened.warnings.push(
+        createRowIssue(row, 'The file ends in the middle of this row.'),
+      );
+    } else if (row.cells.length > width) {
+      screened.warnings.push(
+        createRowIssue(
+          row,
+          `It has an extra cell, so check that its values are in the right columns. ${QUOTING_ADVICE}`,
+        ),
+      );
+    }
+  });
+  return screened;
+}
