@@ -17,6 +17,8 @@ export interface Persistence {
   flushQueue(onProgress?: (fraction: number) => void): Promise<void>;
   flushDocument(name: DocumentName): Promise<void>;
   flushReplica(collectionId: string): Promise<void>;
+  /** Includes the removal of replicas that are no longer in the state. */
+  flushAllReplicas(): Promise<void>;
 }
 
 export function createPersistence(
@@ -44,5 +46,6 @@ export function createPersistence(
     flushQueue: async onProgress => getStagedStorage().flushQueue(onProgress),
     flushDocument: async name => getStagedStorage().flushDocument(name),
     flushReplica: async id => getStagedStorage().flushReplica(id),
+    flushAllReplicas: async () => getStagedStorage().flushAllReplicas(),
   };
 }

@@ -10,7 +10,7 @@ export class SectionWriter<Value> {
   private latestValue: Value;
   private lastWrite: Promise<void> = Promise.resolve();
   private isWriteQueued = false;
-  private hasFailed = false;
+  private needsRewrite = false;
 
   constructor(storedValue: Value, writeValue: (value: Value) => Promise<void>) {
     this.latestValue = storedValue;
@@ -25,16 +25,21 @@ export class SectionWriter<Value> {
     }
   }
 
+  /** Makes the next `flush` write the latest value, because storage may hold another. */
+  invalidate(): void {
+    this.needsRewrite = true;
+  }
+
   /** Resolves once the latest value is stored. Repeats a write that has failed. */
   flush(): Promise<void> {
-    if (this.hasFailed) {
+    if (this.needsRewrite) {
       this.scheduleWrite();
     }
     return this.lastWrite;
   }
 
   private scheduleWrite(): void {
-    this.hasFailed = false;
+    this.needsRewrite = false;
     if (this.isWriteQueued) {
       return;
     }
@@ -45,7 +50,7 @@ export class SectionWriter<Value> {
     });
     this.lastWrite = write;
     write.catch(() => {
-      this.hasFailed = this.lastWrite === write;
+      this.needsRewrite = this.lastWrite === write;
     });
   }
 }

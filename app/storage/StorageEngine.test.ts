@@ -181,6 +181,19 @@ describe('an unreadable replica', () => {
     expect(device.listPulledCursors()).toEqual([0, 0]);
     expect(device.getItem(PEAS_ID)?.values).toEqual({ count: 4 });
   });
+
+  test('is removed when the user no longer belongs to its collection', async () => {
+    const device = await TestDevice.start();
+    await device.kill();
+    await device.services.keyValueStorage.setMany({ [HEADER_KEY]: '{' });
+    device.server.setRole(null);
+
+    await device.launch();
+
+    expect(Object.keys(await readAll(device))).not.toContain(
+      `${ROWS_PREFIX}items/1`,
+    );
+  });
 });
 
 describe('an unreadable queue', () => {

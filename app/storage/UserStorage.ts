@@ -110,6 +110,12 @@ export class UserStorage {
     await this.replicaWriters.get(collectionId)?.flush();
   }
 
+  async flushAllReplicas(): Promise<void> {
+    await Promise.all(
+      [...this.replicaWriters.values()].map(writer => writer.flush()),
+    );
+  }
+
   /** Resolves once no write is running, whether or not the writes succeed. */
   async settle(): Promise<void> {
     const writers = [
@@ -154,6 +160,10 @@ export class UserStorage {
         this.onReadError(error);
       }
       this.addReplicaWriter(id, storage, replicas[id]);
+      if (!replicas[id]) {
+        // Unless a pull replaces the unreadable rows, `flushAllReplicas` removes them.
+        this.replicaWriters.get(id)?.invalidate();
+      }
     }
     return replicas;
   }

@@ -59,6 +59,18 @@ test('erases the stored rows of a lost collection', async () => {
   expect(keys.filter(key => key.includes(COLLECTION_ID))).toEqual([]);
 });
 
+test('repeats a failed removal of the stored rows', async () => {
+  const device = await TestDevice.start();
+  refusePulls(device);
+  device.services.keyValueStorage.failures.failNext('removeMany');
+  await device.sync();
+
+  await device.sync();
+
+  const keys = await device.services.keyValueStorage.getAllKeys();
+  expect(keys.filter(key => key.includes(COLLECTION_ID))).toEqual([]);
+});
+
 test.each([
   { status: 404, body: '<html>Not Found</html>' },
   { status: 403, body: { message: 'Forbidden' } },

@@ -54,6 +54,8 @@ function evictUnwatchedReplicas(
 async function listCollections(context: PassContext): Promise<void> {
   const { collections } = await fetchCollections(context);
   context.store.dispatch(collectionsListed(collections.map(toCollection)));
+  // Repeats the failed removal of a lost collection's rows, which no pull would.
+  await context.persistence.flushAllReplicas();
 }
 
 /** Pushes, then pulls. One collection's failure does not stop the others. Resolves to whether all succeeded. */
