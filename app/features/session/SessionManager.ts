@@ -3,6 +3,7 @@ import { createAuthHeaders } from '@app/api/client';
 import { serverApi } from '@app/api/serverApi';
 import type { User } from '@app/api/types';
 import type { SyncContext } from '@app/features/sync/context';
+import { clearOverlayCache } from '@app/features/sync/queue/overlayCache';
 import { reportFailure } from '@app/features/sync/reportFailure';
 import type { UserData } from '@app/redux/userData';
 import type { Keychain } from '@app/services/types';
@@ -195,6 +196,7 @@ export class SessionManager {
   ): void {
     const { store } = this.dependencies;
     this.isLoaded = session.status !== 'storageError';
+    clearOverlayCache();
     store.dispatch(sessionLoaded({ session, userData }));
     store.dispatch(serverApi.util.resetApiState());
   }

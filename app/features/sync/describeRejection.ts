@@ -32,6 +32,7 @@ const REASONS: Partial<Record<Rejection['code'], string>> = {
   not_found: 'It was deleted, or you no longer have access to it.',
   container_cycle:
     'Someone else moved these containers, and one would have ended up inside itself.',
+  already_exists: 'It had already been added.',
   limit_exceeded: 'The collection is full.',
   validation_failed: "One of the values isn't allowed.",
   field_deleted: 'The field was deleted. The rest of your change was saved.',

@@ -10,8 +10,8 @@ import type { Collection, CollectionContent } from '@data/model';
 import { compareKeys, createSortKey } from '@data/text';
 
 import { countEdits } from './queue/chunks';
-import type { Overlay } from './queue/overlay';
 import { computeOverlay } from './queue/overlay';
+import { cacheOverlay, getCachedOverlay } from './queue/overlayCache';
 import type { LoadState } from './state/syncStatus';
 import type { RejectedEdit } from './types';
 
@@ -25,20 +25,6 @@ export interface SyncStatus {
 
 type SyncedState = Pick<RootState, 'editQueue' | 'replicas'>;
 
-/** The latest overlay of each collection, from which the next one is computed. */
-const overlays = new Map<string, Overlay | undefined>();
-
-export function getCachedOverlay(collectionId: string): Overlay | undefined {
-  return overlays.get(collectionId);
-}
-
-export function cacheOverlay(
-  collectionId: string,
-  overlay: Overlay | undefined,
-): void {
-  overlays.set(collectionId, overlay);
-}
-
 /** Returns the replica with the edit queue applied, or `undefined` until it is loaded. */
 export function selectEditedContent(
   { editQueue, replicas }: SyncedState,
@@ -48,9 +34,9 @@ export function selectEditedContent(
     collectionId,
     replicas[collectionId],
     editQueue,
-    overlays.get(collectionId),
+    getCachedOverlay(collectionId),
   );
-  overlays.set(collectionId, overlay);
+  cacheOverlay(collectionId, overlay);
   return overlay?.content;
 }
 

@@ -8,15 +8,12 @@ import type { EditDraft } from '@data/edits/types';
 import { generateId } from '@data/ids';
 import type { CollectionContent } from '@data/model';
 
-import {
-  cacheOverlay,
-  getCachedOverlay,
-  selectEditedContent,
-} from '../selectors';
+import { selectEditedContent } from '../selectors';
 import { chunksReplaced } from '../state/editQueue';
 import type { PendingEdit, QueueChunk } from '../types';
 import { appendEdits } from './chunks';
 import { computeOverlay } from './overlay';
+import { cacheOverlay, getCachedOverlay } from './overlayCache';
 import { getNextTimestamp } from './timestamps';
 
 /** The drafts that are prepared between two yields to the UI. */
