@@ -133,7 +133,11 @@ export class SessionManager {
 
   /** Stops all background work and finishes the pending writes. The session stays stored. */
   readonly stop = (): Promise<void> =>
-    this.runExclusive(() => this.closeSession());
+    this.runExclusive(async () => {
+      await this.closeSession();
+      // Also cancels the timers that expire cached responses.
+      this.dependencies.store.dispatch(serverApi.util.resetApiState());
+    });
 
   /** Returns the headers for a request that does not go through the API client. */
   readonly getAuthHeaders = (): Record<string, string> =>

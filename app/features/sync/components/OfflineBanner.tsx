@@ -16,13 +16,13 @@ export function OfflineBanner(): ReactNode {
   return hasNetwork ? (
     <Banner
       icon="cloud-off-outline"
-      message="Can't reach server. Changes are saved on this device."
+      message="Can't reach server. Changes will sync later."
       action={{ title: 'Retry', isBusy: isRefreshing, onPress: refresh }}
     />
   ) : (
     <Banner
       icon="cloud-off-outline"
-      message="You're offline. Changes are saved on this device."
+      message="You're offline. Changes will sync later."
     />
   );
 }
