@@ -45,7 +45,7 @@ func toAPIError(err error) *apierror.Error {
 		return apierror.PayloadTooLarge(fmt.Sprintf("The request is larger than %d bytes.", tooLarge.Limit))
 	}
 	switch status := echo.StatusCode(err); {
-	case status == http.StatusBadRequest:
+	case status == http.StatusBadRequest || errors.Is(err, http.ErrMissingBoundary):
 		return apierror.BadRequest("The request is malformed.")
 	case status == http.StatusNotFound:
 		// Not not_found: the app takes that code as the loss of a collection.

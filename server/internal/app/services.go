@@ -43,7 +43,7 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 		return nil, err
 	}
 	a.closers = append(a.closers, files.Close)
-	photos := media.NewService(a.db, collections, files)
+	photos := media.NewService(a.db, collections, files, a.logger)
 	a.hub = a.buildHub(accounts, collections)
 
 	server := &api.Server{
@@ -53,7 +53,7 @@ func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 		Sharing:        shares,
 		Explore:        explore.NewService(a.db),
 		Photos:         photos,
-		Backups:        backup.NewService(a.db, a.broker, photos, a.config.MaxBackupBytes),
+		Backups:        backup.NewService(a.db, a.broker, photos, a.config.MaxBackupBytes, a.logger),
 		Hub:            a.hub,
 		EditLog:        editlog.NewService(a.db, collections),
 

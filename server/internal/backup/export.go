@@ -8,7 +8,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,7 +29,7 @@ func (s *Service) Export(ctx context.Context, userID, collectionID uuid.UUID, op
 
 	items, err := newSpool()
 	if err != nil {
-		return media.ToAPIError(ctx, err)
+		return media.ToAPIError(err)
 	}
 	defer items.discard()
 
@@ -42,7 +41,7 @@ func (s *Service) Export(ctx context.Context, userID, collectionID uuid.UUID, op
 		return content.read(tx, collectionID, userID)
 	})
 	if err != nil {
-		return media.ToAPIError(ctx, err)
+		return media.ToAPIError(err)
 	}
 
 	fileName := fmt.Sprintf("stowbook-backup-%s.zip", content.manifest.CreatedAt.Format(time.DateOnly))
@@ -74,7 +73,7 @@ func (s *Service) writeArchive(ctx context.Context, archive *zip.Writer, content
 		file, err := s.photos.OpenFile(ctx, photo.FileID)
 		if errors.Is(err, media.ErrFileMissing) {
 			// The photo can have been deleted since the snapshot.
-			slog.WarnContext(ctx, "backup omits a photo", "error", err)
+			s.logger.WarnContext(ctx, "backup omits a photo", "error", err)
 			continue
 		}
 		if err != nil {

@@ -44,7 +44,7 @@ func (s *Service) Restore(ctx context.Context, userID, collectionID uuid.UUID, f
 
 	restored, err := s.restoreFile(ctx, &restoration{userID: userID, collectionID: collectionID, ids: idMapper(uuid.New())}, file)
 	if err != nil {
-		return contract.Collection{}, media.ToAPIError(ctx, err)
+		return contract.Collection{}, media.ToAPIError(err)
 	}
 	s.broker.NotifyCollectionsChanged(userID)
 	return restored, nil

@@ -1,6 +1,8 @@
 package backup
 
 import (
+	"log/slog"
+
 	"gorm.io/gorm"
 
 	"stowbook.app/server/internal/concurrency"
@@ -21,17 +23,19 @@ type Service struct {
 	broker          *realtime.Broker
 	photos          *media.Service
 	maxArchiveBytes int64
+	logger          *slog.Logger
 	exports         *concurrency.Limiter
 	restores        *concurrency.Limiter
 }
 
 // NewService returns a Service that restores archives of up to maxArchiveBytes.
-func NewService(db *gorm.DB, broker *realtime.Broker, photos *media.Service, maxArchiveBytes int64) *Service {
+func NewService(db *gorm.DB, broker *realtime.Broker, photos *media.Service, maxArchiveBytes int64, logger *slog.Logger) *Service {
 	return &Service{
 		db:              db,
 		broker:          broker,
 		photos:          photos,
 		maxArchiveBytes: maxArchiveBytes,
+		logger:          logger,
 		exports:         concurrency.NewLimiter(maxActiveExports, maxActivePerUser),
 		restores:        concurrency.NewLimiter(maxActiveRestores, maxActivePerUser),
 	}

@@ -1,10 +1,8 @@
 package media
 
 import (
-	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"syscall"
 
@@ -26,7 +24,7 @@ var (
 )
 
 // ToAPIError returns the API's form of an error of this package, and any other error unchanged.
-func ToAPIError(ctx context.Context, err error) error {
+func ToAPIError(err error) error {
 	switch {
 	case errors.Is(err, ErrFileTooLarge):
 		return apierror.PayloadTooLarge(fmt.Sprintf("A photo can be up to %d MB.", MaxFileBytes>>20))
@@ -36,15 +34,18 @@ func ToAPIError(ctx context.Context, err error) error {
 		return apierror.New(http.StatusUnsupportedMediaType, contract.ErrorCodeUnsupportedMediaType,
 			"This file is not a JPEG, PNG or WebP image.")
 	case errors.Is(err, ErrFileMissing):
-		slog.WarnContext(ctx, "media file is missing", "error", err)
 		return apierror.NotFound()
 	case errors.Is(err, ErrStorageUnavailable):
-		slog.ErrorContext(ctx, "media storage failed", "error", err)
-		if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG) {
-			return apierror.New(http.StatusInsufficientStorage, contract.ErrorCodeStorageFull, "The server is out of space.")
-		}
-		return apierror.Unavailable()
+		// The request's log record keeps the cause.
+		return fmt.Errorf("%w: %w", classifyStorageFailure(err), err)
 	default:
 		return err
 	}
+}
+
+func classifyStorageFailure(err error) *apierror.Error {
+	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG) {
+		return apierror.New(http.StatusInsufficientStorage, contract.ErrorCodeStorageFull, "The server is out of space.")
+	}
+	return apierror.Unavailable()
 }

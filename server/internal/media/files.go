@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -96,7 +95,7 @@ func (s *Service) DiscardStagedFiles(ctx context.Context, fileIDs ...uuid.UUID) 
 	err := s.db.WithContext(ctx).
 		Exec("UPDATE unreferenced_files SET delete_after = now() WHERE file_id = ANY(?)", catalog.IDArray(fileIDs)).Error
 	if err != nil {
-		slog.WarnContext(ctx, "discarding staged files failed", "error", err)
+		s.logger.WarnContext(ctx, "discarding staged files failed", "error", err)
 	}
 }
 

@@ -1,6 +1,7 @@
 package media_test
 
 import (
+	"log/slog"
 	"net/http"
 	"os"
 	"testing"
@@ -21,7 +22,7 @@ func stageImage(t *testing.T, server *apitest.Server) media.StagedImage {
 	t.Helper()
 	store, err := media.OpenDirectoryStore(server.Settings["MEDIA_DIRECTORY"])
 	require.NoError(t, err)
-	staged, err := media.NewService(server.DB, nil, store).StageImage(t.Context(), mediatest.NewJPEG(t, 8, 8))
+	staged, err := media.NewService(server.DB, nil, store, slog.New(slog.DiscardHandler)).StageImage(t.Context(), mediatest.NewJPEG(t, 8, 8))
 	require.NoError(t, err)
 	require.NoError(t, store.Close())
 	return staged

@@ -2,7 +2,9 @@ package media
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -31,16 +33,18 @@ type Service struct {
 	collections *collection.Store
 	store       *Store
 	processor   *Processor
+	logger      *slog.Logger
 }
 
 // NewService returns a Service. A process needs exactly one, because it bounds decoding memory.
-func NewService(db *gorm.DB, collections *collection.Store, store *Store) *Service {
+func NewService(db *gorm.DB, collections *collection.Store, store *Store, logger *slog.Logger) *Service {
 	return &Service{
 		Uploads:     concurrency.NewLimiter(maxActiveUploads, maxActiveUploadsPerUser),
 		db:          db,
 		collections: collections,
 		store:       store,
 		processor:   NewProcessor(),
+		logger:      logger,
 	}
 }
 
@@ -73,7 +77,10 @@ func (s *Service) OpenPhoto(ctx context.Context, userID, publicID uuid.UUID, siz
 	}
 
 	reader, err := s.store.OpenFile(ctx, photo.FileID, size)
-	return reader, ToAPIError(ctx, err)
+	if errors.Is(err, ErrFileMissing) {
+		s.logger.WarnContext(ctx, "a photo's file is missing", "error", err)
+	}
+	return reader, ToAPIError(err)
 }
 
 // OpenFile returns a reader of a full-size file, without an access check. The caller closes it.

@@ -49,7 +49,7 @@ func (s *Service) AddPhoto(ctx context.Context, upload Upload) (contract.Uploade
 
 	staged, err := s.StageImage(ctx, upload.File)
 	if err != nil {
-		return contract.UploadedPhoto{}, ToAPIError(ctx, err)
+		return contract.UploadedPhoto{}, ToAPIError(err)
 	}
 	var photo catalog.Photo
 	var version int64
@@ -61,7 +61,7 @@ func (s *Service) AddPhoto(ctx context.Context, upload Upload) (contract.Uploade
 	if err != nil || photo.FileID != staged.FileID {
 		s.DiscardStagedFiles(ctx, staged.FileID)
 	}
-	return describeUpload(photo, version), ToAPIError(ctx, err)
+	return describeUpload(photo, version), ToAPIError(err)
 }
 
 func checkUpload(tx *gorm.DB, upload Upload) (uploadTarget, error) {

@@ -1,4 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { FlatList } from 'react-native-gesture-handler';
+import { SourceButtons } from '@app/features/photos/components/SourceButtons';
+import type { DraftPhoto } from '@app/features/photos/draft';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
@@ -9,7 +12,6 @@ import { PermissionNotice } from '@app/features/photos/components/PermissionNoti
 import {
   PhotoTile,
   PreparingTile,
-  SourceTile,
 } from '@app/features/photos/components/StripTiles';
 import type { PhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { usePhotoPicker } from '@app/features/photos/hooks/usePhotoPicker';
@@ -26,6 +28,9 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
   const { showMenu } = useDialogs();
   const picker = usePhotoPicker(draft);
   const { photos } = draft;
+  const tileCount = photos.length + draft.preparingCount;
+  const shownTileCount = useRef(tileCount);
+  const list = useRef<FlatList<DraftPhoto>>(null);
 
   function showPhotoMenu(publicId: string, index: number): void {
     showMenu({
@@ -56,25 +61,18 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
     });
   }
 
-  const trailingTiles = (
-    <View style={styles.trailingTiles}>
+  function revealAddedTiles(): void {
+    if (tileCount > shownTileCount.current) {
+      list.current?.scrollToEnd();
+    }
+    shownTileCount.current = tileCount;
+  }
+
+  const preparingTiles = (
+    <View style={styles.preparingTiles}>
       {Array.from({ length: draft.preparingCount }, (_, index) => (
         <PreparingTile key={index} />
       ))}
-      {picker.remainingCount > 0 && (
-        <>
-          <SourceTile
-            icon="camera-outline"
-            title="Camera"
-            onPress={() => void picker.pickPhotos('camera')}
-          />
-          <SourceTile
-            icon="image-outline"
-            title="Library"
-            onPress={() => void picker.pickPhotos('library')}
-          />
-        </>
-      )}
     </View>
   );
 
@@ -85,14 +83,16 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
       error={picker.error}
     >
       <DraggableFlatList
+        ref={list}
         horizontal
+        onContentSizeChange={revealAddedTiles}
         data={[...photos]}
         keyExtractor={photo => photo.publicId}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListFooterComponent={trailingTiles}
+        ListFooterComponent={preparingTiles}
         onDragBegin={() => haptics.playEffect('impact')}
         onDragEnd={({ from, to }) => draft.move(from, to)}
         renderItem={({ item: photo, drag }) => (
@@ -109,6 +109,7 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
           </ScaleDecorator>
         )}
       />
+      {picker.remainingCount > 0 && <SourceButtons layout={tileCount === 0 ? 'tiles' : 'buttons'} onPick={source => void picker.pickPhotos(source)} />}
       {picker.deniedSource && <PermissionNotice source={picker.deniedSource} />}
     </Card>
   );
@@ -116,5 +117,5 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingLeft: metrics.margin, paddingRight: metrics.margin / 2 },
-  trailingTiles: { flexDirection: 'row' },
+  preparingTiles: { flexDirection: 'row' },
 });
