@@ -9,7 +9,12 @@ import {
   test,
   uploadPhotos,
 } from './support';
-import { drawCoinFile, listPhotoIds, openItem, pickPhotos } from './support/photos';
+import {
+  drawCoinFile,
+  listPhotoIds,
+  openItem,
+  pickPhotos,
+} from './support/photos';
 
 const SEED = { name: 'Coins', items: [{ name: '20 Francs' }] };
 const OBVERSE = drawCoinFile('20', 'obverse');
@@ -122,12 +127,17 @@ test('a photo that was seen stays available offline', async ({
 test('dragging reorders the photos', async ({ createUser, openDevice }) => {
   const ana = await createUser('Ana Silva');
   const coins = await seedCollection(ana, SEED);
-  await uploadPhotos(ana, coins.getItemId('20 Francs'), [OBVERSE.buffer, REVERSE.buffer]);
+  await uploadPhotos(ana, coins.getItemId('20 Francs'), [
+    OBVERSE.buffer,
+    REVERSE.buffer,
+  ]);
   const photoIds = await listPhotoIds(ana, coins.id);
   const phone = await openDevice(ana);
   const { page } = phone;
   await openEditor(phone);
-  const firstImage = page.getByRole('button', { name: 'Photo 1', exact: true }).locator('img');
+  const firstImage = page
+    .getByRole('button', { name: 'Photo 1', exact: true })
+    .locator('img');
   const firstImageUri = await firstImage.getAttribute('src');
 
   await dragOnto(
@@ -137,7 +147,9 @@ test('dragging reorders the photos', async ({ createUser, openDevice }) => {
   await expect(firstImage).not.toHaveAttribute('src', firstImageUri ?? '');
   await saveEditor(phone);
 
-  await expect.poll(() => listPhotoIds(ana, coins.id)).toEqual(photoIds.reverse());
+  await expect
+    .poll(() => listPhotoIds(ana, coins.id))
+    .toEqual(photoIds.reverse());
 });
 
 test("a demoted writer's queued photo fails with a reason", async ({
@@ -155,7 +167,7 @@ test("a demoted writer's queued photo fails with a reason", async ({
   await saveEditor(phone);
 
   await ana.api.PATCH('/collections/{id}/members/{userId}', {
-    params: { path: { id: coins.id, userId: ben.user.id } },
+    params: { path: { id: coins.id, userId: ben.id } },
     body: { role: 'READ' },
   });
   await phone.setOnline(true);
@@ -175,7 +187,11 @@ test('the eleventh photo fails, and uploads once there is room', async ({
   await phone.setOnline(false);
   await pickPhotos(phone, 'Camera', [OBVERSE]);
   await saveEditor(phone);
-  await uploadPhotos(ana, coins.getItemId('20 Francs'), Array(10).fill(REVERSE.buffer));
+  await uploadPhotos(
+    ana,
+    coins.getItemId('20 Francs'),
+    Array(10).fill(REVERSE.buffer),
+  );
   const otherPhotoIds = await listPhotoIds(ana, coins.id);
 
   await phone.setOnline(true);
@@ -186,6 +202,10 @@ test('the eleventh photo fails, and uploads once there is room', async ({
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect
-    .poll(async () => (await listPhotoIds(ana, coins.id)).filter(id => !otherPhotoIds.includes(id)))
+    .poll(async () =>
+      (await listPhotoIds(ana, coins.id)).filter(
+        id => !otherPhotoIds.includes(id),
+      ),
+    )
     .toHaveLength(1);
 });

@@ -28,7 +28,10 @@ test('covers', async ({ createUser, openDevice }) => {
 test('carousel and viewer', async ({ createUser, openDevice }) => {
   const ana = await createUser('Ana Silva');
   const coins = await seedCollection(ana, SEED);
-  await uploadPhotos(ana, coins.getItemId(ITEM_NAME), [OBVERSE.buffer, REVERSE.buffer]);
+  await uploadPhotos(ana, coins.getItemId(ITEM_NAME), [
+    OBVERSE.buffer,
+    REVERSE.buffer,
+  ]);
   const { page } = await openDevice(ana);
 
   await openItem(page, 'Coins', ITEM_NAME);
@@ -77,7 +80,11 @@ test('editor and uploads', async ({ createUser, openDevice }) => {
   await expect(page.getByText('Waiting to upload').first()).toBeVisible();
   await captureScene(page, 'photos-waiting');
 
-  await uploadPhotos(ana, coins.getItemId(ITEM_NAME), Array(9).fill(OBVERSE.buffer));
+  await uploadPhotos(
+    ana,
+    coins.getItemId(ITEM_NAME),
+    Array(9).fill(OBVERSE.buffer),
+  );
   await device.setOnline(true);
   await expect(page.getByText(/already has 10 photos/)).toBeVisible();
   await captureScene(page, 'photos-failed');
@@ -90,6 +97,9 @@ test('editor and uploads', async ({ createUser, openDevice }) => {
 
   await device.launchApp();
   await page.getByRole('button', { name: 'Coins' }).first().click();
-  await page.getByRole('button', { name: /1 not saved/ }).last().click();
+  await page
+    .getByRole('button', { name: /1 not saved/ })
+    .last()
+    .click();
   await captureScene(page, 'photos-not-saved');
 });

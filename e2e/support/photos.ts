@@ -11,7 +11,10 @@ interface ImageFile {
   buffer: Buffer;
 }
 
-export function drawCoinFile(digits: string, side: CoinDesign['side']): ImageFile {
+export function drawCoinFile(
+  digits: string,
+  side: CoinDesign['side'],
+): ImageFile {
   const buffer = drawCoinPhoto({ digits, metal: 'gold', side });
   return { name: `${side}.png`, mimeType: 'image/png', buffer };
 }

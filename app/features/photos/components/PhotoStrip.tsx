@@ -109,7 +109,12 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
           </ScaleDecorator>
         )}
       />
-      {picker.remainingCount > 0 && <SourceButtons layout={tileCount === 0 ? 'tiles' : 'buttons'} onPick={source => void picker.pickPhotos(source)} />}
+      {picker.remainingCount > 0 && (
+        <SourceButtons
+          layout={tileCount === 0 ? 'tiles' : 'buttons'}
+          onPick={source => void picker.pickPhotos(source)}
+        />
+      )}
       {picker.deniedSource && <PermissionNotice source={picker.deniedSource} />}
     </Card>
   );

@@ -17,12 +17,19 @@ export interface SourceButtonsProps {
   onPick(source: PhotoSource): void;
 }
 
-export function SourceButtons({ layout, onPick }: SourceButtonsProps): ReactNode {
+export function SourceButtons({
+  layout,
+  onPick,
+}: SourceButtonsProps): ReactNode {
   return (
     <View style={[styles.row, layout === 'buttons' && styles.buttons]}>
       {SOURCES.map(({ source, ...appearance }) =>
         layout === 'tiles' ? (
-          <SourceTile key={source} {...appearance} onPress={() => onPick(source)} />
+          <SourceTile
+            key={source}
+            {...appearance}
+            onPress={() => onPick(source)}
+          />
         ) : (
           <Button
             key={source}

@@ -21,18 +21,11 @@ const UNAVAILABLE_TEXT: Record<PhotoSource, string> = {
 
 type Problem = Pick<PhotoPickerState, 'deniedSource' | 'error'>;
 
-function describeSkippedPhotos(
-  unreadableCount: number,
-  excessCount: number,
-): string | undefined {
-  if (unreadableCount > 0) {
-    const subject =
-      unreadableCount === 1 ? 'One photo' : `${unreadableCount} photos`;
-    return `${subject} couldn't be read. Try another.`;
-  }
-  return excessCount > 0
-    ? `An item holds up to ${LIMITS.photosPerItem} photos, so the rest were left out.`
-    : undefined;
+function describeUnreadablePhotos(count: number): Problem {
+  const subject = count === 1 ? 'One photo' : `${count} photos`;
+  return count > 0
+    ? { error: `${subject} couldn't be read. Try another.` }
+    : {};
 }
 
 /** Opens the camera or the library, and adds the result to `draft`. */
@@ -58,13 +51,8 @@ export function usePhotoPicker(draft: PhotoDraft): PhotoPickerState {
         return { deniedSource: source };
       case 'unavailable':
         return { error: UNAVAILABLE_TEXT[source] };
-      case 'picked': {
-        // Some Android pickers ignore the selection limit.
-        const images = result.photos.slice(0, remainingCount);
-        const excessCount = result.photos.length - images.length;
-        const unreadableCount = await draft.addImages(images);
-        return { error: describeSkippedPhotos(unreadableCount, excessCount) };
-      }
+      case 'picked':
+        return describeUnreadablePhotos(await draft.addImages(result.photos));
     }
   }
 
