@@ -34,7 +34,7 @@ func (s *Server) UploadPhoto(ctx context.Context, request contract.UploadPhotoRe
 
 // GetMedia serves a photo or its thumbnail.
 func (s *Server) GetMedia(ctx context.Context, request contract.GetMediaRequestObject) (contract.GetMediaResponseObject, error) {
-	size := media.SizeFull
+	size := media.SizeOriginal
 	if valueOrZero(request.Params.Size) == contract.MediaSizeThumbnail {
 		size = media.SizeThumbnail
 	}

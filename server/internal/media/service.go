@@ -85,5 +85,5 @@ func (s *Service) OpenPhoto(ctx context.Context, userID, publicID uuid.UUID, siz
 
 // OpenFile returns a reader of a full-size file, without an access check. The caller closes it.
 func (s *Service) OpenFile(ctx context.Context, fileID uuid.UUID) (*blob.Reader, error) {
-	return s.store.OpenFile(ctx, fileID, SizeFull)
+	return s.store.OpenFile(ctx, fileID, SizeOriginal)
 }

@@ -23,7 +23,7 @@ type Size string
 
 // The sizes in which a photo is stored.
 const (
-	SizeFull      Size = "full"
+	SizeOriginal  Size = "original"
 	SizeThumbnail Size = "thumbnail"
 )
 
@@ -68,7 +68,7 @@ func (s *Store) Close() error {
 
 // WriteImage stores both files of img. They are durable when it returns.
 func (s *Store) WriteImage(ctx context.Context, fileID uuid.UUID, img Image) error {
-	for size, data := range map[Size][]byte{SizeFull: img.Photo, SizeThumbnail: img.Thumbnail} {
+	for size, data := range map[Size][]byte{SizeOriginal: img.Photo, SizeThumbnail: img.Thumbnail} {
 		if err := s.writeFile(ctx, buildKey(fileID, size), data); err != nil {
 			return fmt.Errorf("%w: write file %s: %w", ErrStorageUnavailable, fileID, err)
 		}
@@ -131,9 +131,9 @@ func (s *Store) syncFiles(fileID uuid.UUID) error {
 	if s.directory == "" {
 		return nil
 	}
-	fullPath := filepath.Join(s.directory, buildKey(fileID, SizeFull))
+	originalPath := filepath.Join(s.directory, buildKey(fileID, SizeOriginal))
 	thumbnailPath := filepath.Join(s.directory, buildKey(fileID, SizeThumbnail))
-	for _, path := range []string{fullPath, thumbnailPath, filepath.Dir(fullPath), s.directory} {
+	for _, path := range []string{originalPath, thumbnailPath, filepath.Dir(originalPath), s.directory} {
 		file, err := os.Open(filepath.Clean(path))
 		if err != nil {
 			return err

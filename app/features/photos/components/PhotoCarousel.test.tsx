@@ -14,7 +14,7 @@ const CONTENT = buildContent({
   items: [buildItem('coin', { photos: [buildPhoto('front')] })],
 });
 const PARAMS = { collectionId: CONTENT.collection.id, itemId: 'coin' };
-const FULL_URL = 'https://stowbook.test/media/front?size=full';
+const ORIGINAL_URL = 'https://stowbook.test/media/front?size=original';
 const THUMBNAIL_URL = 'https://stowbook.test/media/front?size=thumbnail';
 
 let app: TestScreen;
@@ -83,18 +83,18 @@ test('a failed photo is removed after a confirmation', async () => {
 });
 
 test('a photo that does not load falls back to its thumbnail', () => {
-  fireEvent(screen.getByTestId(FULL_URL), 'error');
+  fireEvent(screen.getByTestId(ORIGINAL_URL), 'error');
 
   expect(screen.getByTestId(THUMBNAIL_URL)).toBeOnTheScreen();
 });
 
 test('a photo that was never seen loads after reconnecting', async () => {
   await setOnline(false);
-  fireEvent(screen.getByTestId(FULL_URL), 'error');
+  fireEvent(screen.getByTestId(ORIGINAL_URL), 'error');
   fireEvent(screen.getByTestId(THUMBNAIL_URL), 'error');
   expect(screen.getByText(/when you're back online/)).toBeOnTheScreen();
 
   await setOnline(true);
 
-  expect(screen.getByTestId(FULL_URL)).toBeOnTheScreen();
+  expect(screen.getByTestId(ORIGINAL_URL)).toBeOnTheScreen();
 });

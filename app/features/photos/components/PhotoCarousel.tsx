@@ -76,7 +76,7 @@ export function PhotoCarousel({
               >
                 <PhotoImage
                   publicId={publicId}
-                  size="full"
+                  size="original"
                   resizeMode={width > height ? 'cover' : 'contain'}
                   fallback={<PhotoUnavailable />}
                   style={{ width: pageWidth, height: pageWidth / ASPECT_RATIO }}

@@ -20,7 +20,7 @@ export interface PhotoImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A photo from its queued file, the image cache or the server. A missing full size falls back to the thumbnail. */
+/** A photo from its queued file, the image cache or the server. A missing original falls back to the thumbnail. */
 export function PhotoImage(props: PhotoImageProps): ReactNode {
   const {
     publicId,
@@ -47,8 +47,8 @@ export function PhotoImage(props: PhotoImageProps): ReactNode {
   const attempt = `${source.uri} ${isOnline}`;
   const hasFailed = failedAttempt === attempt;
 
-  if (hasFailed && size === 'full') {
-    return <PhotoImage {...props} size="thumbnail" />;
+  if (hasFailed && size === 'original') {
+    return <PhotoImage {...props} size="thumbnail" resizeMode="contain" />;
   }
   return (
     <View style={[styles.frame, style]}>

@@ -51,7 +51,7 @@ test('an uploaded photo is cached in both sizes', async () => {
 
   expect(preloadImages.mock.calls.flat(2).map(source => source.uri)).toEqual([
     `https://stowbook.test/media/${publicId}?size=thumbnail`,
-    `https://stowbook.test/media/${publicId}?size=full`,
+    `https://stowbook.test/media/${publicId}?size=original`,
   ]);
 });
 

@@ -152,7 +152,7 @@ export class PhotoUploader {
   private preloadPhoto(publicId: string): void {
     const { getAuthHeaders, services } = this.context;
     services.images.preloadImages(
-      (['thumbnail', 'full'] as const).map(size => ({
+      (['thumbnail', 'original'] as const).map(size => ({
         uri: createMediaUrl(services.transport.serverUrl, publicId, size),
         headers: getAuthHeaders(),
       })),

@@ -58,7 +58,7 @@ function PhotoViewer({
         renderItem={({ publicId, width, height }, photoIndex) => (
           <PhotoImage
             publicId={publicId}
-            size="full"
+            size="original"
             resizeMode="contain"
             label={`Photo ${photoIndex + 1} of ${name}`}
             fallback={<PhotoUnavailable />}
