@@ -80,7 +80,7 @@ export function createFakeTransport(network: FakeNetwork): FakeTransport {
       status,
       statusText: '',
       headers: { 'content-type': 'application/json' },
-      data: body,
+      data: body ?? '',
       config,
     };
     if (config.validateStatus && !config.validateStatus(status)) {

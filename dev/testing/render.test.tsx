@@ -23,3 +23,9 @@ test('the app starts signed out when there is no user', async () => {
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+test('the tabs have started when renderApp resolves', async () => {
+  await renderApp({ collections: [buildContent({})] });
+
+  expect(screen.getByText('Coins')).toBeOnTheScreen();
+});

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import {
   createNavigationContainerRef,
   NavigationContainer,
@@ -21,6 +23,8 @@ import { TEST_TOKEN, TEST_USER } from './runtime';
 import { createScreenServices } from './screenServices';
 import { storeSession } from './storeSession';
 import { listPushedEdits, stubSyncRoutes } from './stubSyncRoutes';
+
+const STARTUP_ROUND_COUNT = 3;
 
 export interface RenderOptions {
   /** Pulled before the first render. One without a role is public. */
@@ -66,7 +70,14 @@ async function renderWithRuntime(
       {element}
     </AppProviders>,
   );
-  await act(() => runtime.syncLoop.waitUntilIdle());
+  // The navigators mount only after reading the stored state and the initial
+  // link, and each `act` applies one round of such updates.
+  for (let round = 0; round < STARTUP_ROUND_COUNT; round++) {
+    await act(async () => {
+      await runtime.syncLoop.waitUntilIdle();
+      await sleep(0);
+    });
+  }
   return {
     services,
     runtime,
@@ -128,6 +139,7 @@ export function renderComponent(
   element: ReactElement,
   options: RenderOptions = {},
 ): Promise<TestScreen> {
-  const testScreen = { name: 'Test', component: () => element };
+  const ElementScreen = (): ReactElement => element;
+  const testScreen = { name: 'Test', component: ElementScreen };
   return renderInStack({ name: 'Test' }, [testScreen, ...routes], options);
 }
