@@ -4,7 +4,7 @@
  */
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -224,6 +224,14 @@ export interface Haptics {
   playEffect(effect: HapticEffect): void;
 }
 
+export interface ViewCapture {
+  /**
+   * Returns a base64 JPEG of `view`, which may be off screen. The view needs
+   * an opaque background and `collapsable={false}`.
+   */
+  captureJpeg(view: View): Promise<string>;
+}
+
 export interface Services {
   /** The device's BCP 47 locale, such as `de-DE`. */
   locale: string;
@@ -246,4 +254,5 @@ export interface Services {
   sharing: Sharing;
   systemSettings: SystemSettings;
   transport: Transport;
+  viewCapture: ViewCapture;
 }

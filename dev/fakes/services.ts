@@ -37,6 +37,7 @@ import {
 } from './system';
 import type { FakeTransport } from './transport';
 import { createFakeTransport } from './transport';
+import { fakeViewCapture } from './viewCapture';
 
 export interface FakeServices<
   TransportType extends Transport = FakeTransport,
@@ -107,6 +108,7 @@ export function createFakeServicesWith<TransportType extends Transport>(
     sharing: createFakeSharing(files),
     systemSettings: createFakeSystemSettings(),
     transport,
+    viewCapture: fakeViewCapture,
   };
 }
 

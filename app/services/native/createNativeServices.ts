@@ -18,6 +18,7 @@ import { resolveServerUrl } from './serverUrl';
 import { sharing } from './sharing';
 import { openSocket } from './socket';
 import { appState, links, systemSettings } from './system';
+import { viewCapture } from './viewCapture';
 
 export interface BuildSettings extends ServerSettings {
   appVersion: string;
@@ -47,5 +48,6 @@ export function createNativeServices(settings: BuildSettings): Services {
     sharing,
     systemSettings,
     transport: { serverUrl: resolveServerUrl(settings), openSocket },
+    viewCapture,
   };
 }
