@@ -2,7 +2,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { PROJECT_DIRECTORY } from '@dev/paths';
 import { runCommand } from '@dev/runCommand';
@@ -38,7 +38,7 @@ const ANDROID_FOREGROUND = `<?xml version="1.0" encoding="utf-8"?>
 </vector>
 `;
 
-function drawIcon(sizePixels: number, cornerRadius = 16): sharp.Sharp {
+function drawIcon(sizePixels: number, cornerRadius = 16): Sharp {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="18 18 72 72" width="${sizePixels}" height="${sizePixels}">
     <rect x="18" y="18" width="72" height="72" rx="${cornerRadius}" fill="${ICON_BACKGROUND}"/>
     <path d="${BOX_PATH}" fill="#FFFFFF" fill-rule="evenodd"/>
@@ -46,7 +46,7 @@ function drawIcon(sizePixels: number, cornerRadius = 16): sharp.Sharp {
   return sharp(Buffer.from(svg));
 }
 
-async function saveIcon(icon: sharp.Sharp, filePath: string): Promise<void> {
+async function saveIcon(icon: Sharp, filePath: string): Promise<void> {
   await icon.png().toFile(path.join(PROJECT_DIRECTORY, filePath));
 }
 

@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { PROJECT_DIRECTORY } from '@dev/paths';
+
+import type { PlatformName } from './checkLinking';
+import { runReactNativeCli } from './reactNativeCli';
+
+const SERVER_URL = 'https://stowbook.example.com';
+const HERMESC_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+const DEVELOPMENT_SOURCE =
+  /^(dev|e2e|benchmarks)\/|^(app|data)\/.*\.(test|stories)\.|^node_modules\/(react-native-web|react-dom)\//;
+
+function checkSources(sourceMapPath: string): void {
+  const { sources }: { sources: string[] } = JSON.parse(
+    fs.readFileSync(sourceMapPath, 'utf8'),
+  );
+  const developmentSources = sources
+    .map(source => path.relative(PROJECT_DIRECTORY, source))
+    .filter(source => DEVELOPMENT_SOURCE.test(source));
+  if (developmentSources.length > 0) {
+    throw new Error(
+      `The release bundle contains ${developmentSources.join(', ')}`,
+    );
+  }
+}
+
+/** Builds a release bundle, checks its content and compiles it for Hermes. */
+export function checkBundle(
+  platform: PlatformName,
+  outputDirectory: string,
+): string {
+  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
+  runReactNativeCli(
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${path.join(outputDirectory, platform)}`,
+    ],
+    { STOWBOOK_SERVER_URL: SERVER_URL },
+  );
+
+  checkSources(sourceMapPath);
+  if (!fs.readFileSync(bundlePath, 'utf8').includes(SERVER_URL)) {
+    throw new Error('The release bundle lacks STOWBOOK_SERVER_URL');
+  }
+  execFileSync(HERMESC_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
+  const sizeMegabytes = fs.statSync(bytecodePath).size / 1e6;
+  return `${sizeMegabytes.toFixed(1)} MB of Hermes bytecode`;
+}
