@@ -5,17 +5,16 @@ import { promisify } from 'node:util';
 
 import { CACHE_DIRECTORY, PROJECT_DIRECTORY } from '@dev/paths';
 
+import type { ManagedProcess } from './childProcess';
+import { manageProcess } from './childProcess';
 import { LOOPBACK_HOST } from './ports';
 import { waitUntil } from './waitUntil';
 
 export const SERVER_BINARY_PATH = path.join(CACHE_DIRECTORY, 'bin', 'server');
 
-export interface ServerProcess {
+export interface ServerProcess extends ManagedProcess {
   url: string;
   pid: number | undefined;
-  /** Resolves when the process has ended, for any reason. */
-  exited: Promise<unknown>;
-  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 export interface ServerProcessOptions {
@@ -58,14 +57,9 @@ export async function startServerProcess({
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   await once(child, 'spawn');
-  const exited = once(child, 'close');
+  const { exited, stop } = manageProcess(child);
   child.stdout.setEncoding('utf8').on('data', onOutput);
   child.stderr.setEncoding('utf8').on('data', onOutput);
-
-  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
-    child.kill(signal);
-    await exited;
-  }
 
   try {
     await waitUntil(`the server at ${url}`, () => {

@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+/** In order of preference: the headless shell needs half the CPU time. */
 const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

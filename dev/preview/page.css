@@ -30,3 +30,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A phone never scrolls a clipped view, such as the one around a bottom sheet. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

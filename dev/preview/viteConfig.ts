@@ -1,12 +1,13 @@
 import path from 'node:path';
 
 import type { InlineConfig, ProxyOptions } from 'vite';
+import { mergeConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import { CACHE_DIRECTORY, PROJECT_DIRECTORY } from '@dev/paths';
 
 import { API_PREFIX } from './apiPrefix';
-import { createWorkletsPlugin } from './workletsPlugin';
+import { createSourceConfig } from './sourceConfig';
 
 export const BUILD_DIRECTORY = path.join(CACHE_DIRECTORY, 'preview');
 
@@ -23,26 +24,17 @@ export function createServerProxy(
 }
 
 export function createViteConfig(): InlineConfig {
-  const worklets = createWorkletsPlugin(path.join(CACHE_DIRECTORY, 'worklets'));
-  return {
+  return mergeConfig(createSourceConfig(PROJECT_DIRECTORY), {
     configFile: false,
     root: __dirname,
     cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
     logLevel: 'error',
-    plugins: [worklets, rnw()],
-    optimizeDeps: { rolldownOptions: { plugins: [worklets] } },
-    resolve: {
-      alias: {
-        '@app': path.join(PROJECT_DIRECTORY, 'app'),
-        '@data': path.join(PROJECT_DIRECTORY, 'data'),
-        '@dev': path.join(PROJECT_DIRECTORY, 'dev'),
-      },
-    },
+    plugins: [rnw()],
     build: {
       outDir: BUILD_DIRECTORY,
       emptyOutDir: true,
       minify: false,
       reportCompressedSize: false,
     },
-  };
+  } satisfies InlineConfig);
 }

@@ -48,7 +48,7 @@ export async function startDevBackend(supervisor: Supervisor): Promise<string> {
         name: DEV_DATABASE_NAME,
         smtpUrl: mail.url,
         mediaDirectory: DEV_MEDIA_DIRECTORY,
-        jwtSecret: process.env.JWT_SECRET ?? loadJwtSecret(),
+        jwtSecret: loadJwtSecret(),
       }),
     },
     onOutput: text => process.stdout.write(text),

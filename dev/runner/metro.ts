@@ -1,22 +1,14 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 
+import type { ManagedProcess } from '@dev/backend/childProcess';
+import { manageProcess } from '@dev/backend/childProcess';
 import { PROJECT_DIRECTORY, REACT_NATIVE_CLI_PATH } from '@dev/paths';
 
-import type { Service } from './Supervisor';
-
-export function startMetro(port: number): Service {
+export function startMetro(port: number): ManagedProcess {
   const child = spawn(
     process.execPath,
     [REACT_NATIVE_CLI_PATH, 'start', '--no-interactive', '--port', `${port}`],
     { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'inherit', 'inherit'] },
   );
-  const exited = once(child, 'exit');
-  return {
-    exited,
-    async stop() {
-      child.kill();
-      await exited;
-    },
-  };
+  return manageProcess(child);
 }

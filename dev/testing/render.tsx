@@ -1,13 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { afterEach } from '@jest/globals';
 import {
   createNavigationContainerRef,
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
+import { serverApi } from '@app/api/serverApi';
 import type { Schemas, User } from '@app/api/types';
 import { AppProviders } from '@app/AppProviders';
 import { selectCollectionContent } from '@app/features/sync/selectors';
@@ -48,6 +50,17 @@ export interface TestScreen extends TestApp {
   getCurrentRoute(): { name: string; params?: object } | undefined;
 }
 
+const startedRuntimes: AppRuntime[] = [];
+
+// RTK Query keeps an unused result behind a 60 s timer, which keeps Jest alive.
+afterEach(async () => {
+  cleanup();
+  for (const runtime of startedRuntimes.splice(0)) {
+    await runtime.stop();
+    runtime.store.dispatch(serverApi.util.resetApiState());
+  }
+});
+
 async function renderWithRuntime(
   element: ReactElement,
   {
@@ -62,6 +75,7 @@ async function renderWithRuntime(
     await storeSession(services, session);
   }
   const runtime = createAppRuntime(services);
+  startedRuntimes.push(runtime);
   await runtime.start();
   await runtime.syncLoop.waitUntilIdle();
 

@@ -1,3 +1,4 @@
+import { viewCapture } from '@app/services/native/viewCapture';
 import type { Services } from '@app/services/types';
 import { createFakeServicesWith } from '@dev/fakes';
 import { createScannerView } from '@dev/fakes/scannerView';
@@ -52,5 +53,7 @@ export function createPreviewServices(
     photoPicker: createBrowserPhotoPicker(files, permissions),
     scanner: { ...scanner, ScannerView: createScannerView(scanner) },
     sharing: createBrowserSharing(files),
+    // The library has a web implementation, on html2canvas-pro.
+    viewCapture,
   };
 }
