@@ -22,6 +22,7 @@ export interface Palette {
   /** Behind text that matches a search. */
   highlight: string;
   scrim: string;
+  switchTrack: string;
   switchThumb: string;
 }
 
@@ -46,6 +47,7 @@ export const lightPalette: Palette = {
   successFill: 'rgba(30, 112, 52, 0.1)',
   highlight: '#FFEC9E',
   scrim: 'rgba(0, 0, 0, 0.4)',
+  switchTrack: '#D9D9DC',
   switchThumb: '#FFFFFF',
 };
 
@@ -70,6 +72,7 @@ export const darkPalette: Palette = {
   successFill: 'rgba(76, 208, 107, 0.13)',
   highlight: '#5C4A00',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  switchTrack: '#3E3E40',
   switchThumb: '#FFFFFF',
 };
 

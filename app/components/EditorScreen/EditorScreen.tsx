@@ -13,6 +13,8 @@ export interface EditorScreenProps {
   saveTitle?: string;
   /** Stays under the bar while the form scrolls. */
   pinnedHeader?: ReactNode;
+  /** Stays at the bottom while the form scrolls. */
+  footer?: ReactNode;
   /** Validates and saves, then calls `editor.close`. A rejection is shown above the form. */
   onSave: () => Promise<unknown>;
   children: ReactNode;
@@ -24,6 +26,7 @@ export function EditorScreen({
   editor,
   saveTitle = 'Save',
   pinnedHeader,
+  footer,
   onSave,
   children,
 }: EditorScreenProps): ReactNode {
@@ -31,6 +34,7 @@ export function EditorScreen({
     <Screen
       isModal
       title={title}
+      footer={footer}
       maxWidth={metrics.editorMaxWidth}
       leading={<CloseButton title="Cancel" onPress={editor.cancel} />}
       actions={

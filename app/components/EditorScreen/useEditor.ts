@@ -28,7 +28,7 @@ export function useEditor({ isDirty, describeError }: EditorOptions): Editor {
   async function confirmDiscard(): Promise<boolean> {
     return confirm({
       title: 'Discard changes?',
-      message: "What you've entered here hasn't been saved.",
+      message: "Your changes haven't been saved.",
       confirmTitle: 'Discard',
       cancelTitle: 'Keep editing',
       isDestructive: true,

@@ -8,7 +8,8 @@ import { InputRow, type InputRowProps } from '../InputRow';
 
 export interface FieldInputRowProps
   extends Omit<DateRowProps, 'label'>, Pick<InputRowProps, 'accessory'> {
-  field: Pick<Field, 'label' | 'type' | 'mandatory' | 'isCount'>;
+  field: Pick<Field, 'label' | 'type' | 'mandatory' | 'isCount'> &
+    Partial<Pick<Field, 'format'>>;
   /** Replaces the field's label. */
   label?: string;
 }
@@ -30,6 +31,7 @@ export function FieldInputRow({
       return (
         <InputRow
           layout="inline"
+          unit={field.format?.prefix.trim() || field.format?.suffix.trim()}
           label={label}
           placeholder={placeholder}
           autoCorrect={false}

@@ -14,6 +14,8 @@ import {
 
 export interface InputRowProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  /** Follows the label, such as a currency sign. */
+  unit?: string;
   /** `stacked` puts a caption above the text; `inline` puts a short value on the label's right. */
   layout?: 'stacked' | 'inline';
   /** Marks the label, and appears under the enclosing card. */
@@ -24,6 +26,7 @@ export interface InputRowProps extends Omit<TextInputProps, 'style'> {
 
 export function InputRow({
   label,
+  unit,
   layout = 'stacked',
   error,
   accessory,
@@ -56,6 +59,12 @@ export function InputRow({
           style={!isStacked && styles.inlineLabel}
         >
           {label}
+          {unit ? (
+            <Text
+              variant={isStacked ? 'caption' : 'form'}
+              color="secondaryText"
+            >{` (${unit})`}</Text>
+          ) : null}
         </Text>
         <TextInput
           ref={inputRef}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
 export interface OverlayProps {
@@ -9,6 +10,11 @@ export interface OverlayProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+const FADE_IN = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: 150,
+};
 
 /**
  * A layer above every screen, visible while mounted. On iOS it is a window
@@ -21,7 +27,9 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       onAccessibilityEscape={onClose}
       style={styles.content}
     >
-      {children}
+      <Animated.View style={[styles.content, FADE_IN]}>
+        {children}
+      </Animated.View>
     </GestureHandlerRootView>
   );
   if (Platform.OS === 'ios') {

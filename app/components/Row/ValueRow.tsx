@@ -70,11 +70,17 @@ const styles = StyleSheet.create({
   inline: {
     flexWrap: 'wrap',
     alignContent: 'center',
-    justifyContent: 'space-between',
+
     rowGap: 2,
     columnGap: 16,
     paddingVertical: 9,
   },
-  value: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 8 },
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 8,
+    marginLeft: 'auto',
+  },
   shrinking: { flexShrink: 1 },
 });

@@ -60,7 +60,7 @@ const useStyles = createStylesHook(colors => ({
     marginRight: -4,
     padding: 2,
     borderRadius: 16,
-    backgroundColor: colors.separator,
+    backgroundColor: colors.switchTrack,
   },
   activeTrack: { backgroundColor: colors.accent },
   thumb: {

@@ -2,7 +2,7 @@ import { serverApi } from '@app/api/serverApi';
 
 export const {
   useDeleteCollectionMutation,
-  useLeaveCollectionMutation,
+
   useSetVisibilityMutation,
 } = serverApi.injectEndpoints({
   endpoints: build => ({
@@ -16,15 +16,6 @@ export const {
         data: { isPublic },
       }),
       invalidatesTags: ['Explore'],
-    }),
-    leaveCollection: build.mutation<
-      unknown,
-      { collectionId: string; userId: string }
-    >({
-      query: ({ collectionId, userId }) => ({
-        url: `/collections/${collectionId}/members/${userId}`,
-        method: 'DELETE',
-      }),
     }),
     deleteCollection: build.mutation<unknown, string>({
       query: collectionId => ({

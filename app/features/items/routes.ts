@@ -1,5 +1,6 @@
 import type { Route } from '@app/navigation/types';
 
+import type { ItemDraft } from './hooks/useRestorableDraft';
 import { ItemDetailScreen } from './screens/ItemDetailScreen';
 import { ItemEditorScreen } from './screens/ItemEditorScreen';
 
@@ -10,6 +11,8 @@ export type ItemParams = {
     itemId?: string;
     containerId?: string | null;
     duplicatedItemId?: string;
+    /** Set by the editor itself, so that it survives a process death. */
+    draft?: ItemDraft;
   };
 };
 

@@ -17,6 +17,10 @@ interface CollectionRowProps {
   onPress: () => void;
 }
 
+function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 export function CollectionRow({
   collection,
   onPress,
@@ -63,7 +67,7 @@ export function CollectionRow({
               <Text key={label} variant="subtitle" color="secondaryText">
                 {' · '}
                 <Text variant="subtitle" color={color}>
-                  {`${formatCount(count, locale)} ${label}`}
+                  {preventWrapping(`${formatCount(count, locale)} ${label}`)}
                 </Text>
               </Text>
             ))}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getErrorText } from '@app/api/errors';
 import { ActionRow, Card, useDialogs } from '@app/components';
 import { useCurrentUser } from '@app/features/session/hooks';
+import { useRemoveMemberMutation } from '@app/features/sharing/api';
 import {
   useForgetCollection,
   useIsOnline,
@@ -10,8 +11,6 @@ import {
 } from '@app/features/sync/hooks';
 import { useSubmission } from '@app/hooks/useSubmission';
 import type { Collection } from '@data/model';
-
-import { useLeaveCollectionMutation } from '../api';
 
 export function LeaveCollectionCard({
   collection,
@@ -23,7 +22,7 @@ export function LeaveCollectionCard({
   const { pendingCount } = useSyncStatus(collection.id);
   const { confirm } = useDialogs();
   const forgetCollection = useForgetCollection();
-  const [leaveCollection] = useLeaveCollectionMutation();
+  const [removeMember] = useRemoveMemberMutation();
   const submission = useSubmission(getErrorText);
 
   async function confirmAndLeave(): Promise<void> {
@@ -39,7 +38,7 @@ export function LeaveCollectionCard({
     });
     if (isConfirmed && user) {
       await submission.submit(async () => {
-        await leaveCollection({
+        await removeMember({
           collectionId: collection.id,
           userId: user.id,
         }).unwrap();

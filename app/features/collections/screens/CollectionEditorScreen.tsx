@@ -81,15 +81,13 @@ function CollectionEditor({
       defaultValues: createForm(collection ?? initialTemplate),
     });
   const [icon, color] = useWatch({ control, name: ['icon', 'color'] });
-  const editor = useEditor({
-    isDirty: formState.isDirty,
-    describeError: getErrorText,
-  });
+  const { isDirty, isSubmitted } = formState;
+  const editor = useEditor({ isDirty, describeError: getErrorText });
 
   function changeValue(name: keyof CollectionForm, value: string): void {
     setValue(name, value, {
       shouldDirty: true,
-      shouldValidate: formState.isSubmitted,
+      shouldValidate: isSubmitted,
     });
   }
 

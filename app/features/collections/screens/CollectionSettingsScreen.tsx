@@ -114,7 +114,7 @@ export function CollectionSettingsScreen({
             title={collection.name}
             subtitle={
               isAdmin
-                ? 'Edit name, description and icon'
+                ? 'Edit details'
                 : `Owned by ${collection.ownerDisplayName}`
             }
             leading={

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ActionRow,
@@ -9,6 +10,7 @@ import {
   Screen,
   SkeletonRows,
 } from '@app/components';
+import { NewReaderBanner } from '@app/features/sharing/components/NewReaderBanner';
 import { OfflineBanner } from '@app/features/sync/components';
 import {
   useCollectionListLoadState,
@@ -138,6 +140,7 @@ export function CollectionsScreen({
         </>
       }
     >
+      <View style={styles.titleSpacer} />
       <OfflineBanner />
       {notSavedCount > 0 && (
         <Banner
@@ -151,7 +154,12 @@ export function CollectionsScreen({
         />
       )}
 
+      {collections.map(collection => (
+        <NewReaderBanner key={collection.id} collection={collection} />
+      ))}
       {renderContent()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ titleSpacer: { height: 4 } });

@@ -57,7 +57,7 @@ export function FormatCard({
       title="Format"
       footer={
         type === 'date'
-          ? 'In a pattern, d is the day, M the month and y the year.'
+          ? 'd is the day, M the month and y the year.'
           : undefined
       }
     >

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { getErrorText } from '@app/api/errors';
 import {
   Banner,
   Button,
-  ButtonStack,
   Card,
   EditorScreen,
   FormInputRow,
@@ -15,6 +15,7 @@ import {
 import { PhotoStrip } from '@app/features/photos/components';
 import { usePhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { useServices } from '@app/services';
+import { metrics } from '@app/theme';
 import { draftItemCreate } from '@data/edits/drafts';
 import { draftItemFormUpdate } from '@data/edits/itemFormDrafts';
 import { listFields } from '@data/fields';
@@ -25,6 +26,10 @@ import {
   type ValidItemForm,
 } from '@data/schemas/item';
 
+import {
+  type ItemDraft,
+  useRestorableDraft,
+} from '../hooks/useRestorableDraft';
 import { DeleteItemCard } from './DeleteItemCard';
 import { FieldValuesCard } from './FieldValuesCard';
 import { LocationCard } from './LocationCard';
@@ -35,6 +40,7 @@ interface ItemEditorProps {
   /** The stored item as it was when the editor opened, or a new item's ID and initial values. */
   item: Item;
   isNew: boolean;
+  draft: ItemDraft | undefined;
   /** The name of the item that "Save and add another" just saved. */
   previousItemName?: string;
   onAddAnother: (savedForm: ValidItemForm) => void;
@@ -44,6 +50,7 @@ export function ItemEditor({
   content,
   item,
   isNew,
+  draft,
   previousItemName,
   onAddAnother,
 }: ItemEditorProps): ReactNode {
@@ -53,11 +60,13 @@ export function ItemEditor({
     () => createItemSchema(fields, locale),
     [fields, locale],
   );
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const itemForm = useForm({
     resolver: zodResolver(schema),
     defaultValues: createItemForm(item, fields, locale),
   });
-  const photos = usePhotoDraft(item.photos);
+  const { control, formState, handleSubmit, setFocus } = itemForm;
+  const photos = usePhotoDraft(item.photos, draft?.photos);
+  useRestorableDraft(itemForm, item, photos, draft);
   const editor = useEditor({
     isDirty: formState.isDirty || photos.isDirty,
     describeError: getErrorText,
@@ -86,6 +95,16 @@ export function ItemEditor({
     <EditorScreen
       title={isNew ? 'New item' : 'Edit item'}
       editor={editor}
+      footer={
+        isNew && (
+          <Button
+            title="Save and add another"
+            variant="secondary"
+            onPress={() => void editor.submit(saveAndAddAnother)}
+            style={styles.addAnother}
+          />
+        )
+      }
       onSave={saveAndClose}
     >
       {previousItemName !== undefined && (
@@ -123,15 +142,6 @@ export function ItemEditor({
       />
       <TagsCard control={control} content={content} />
       <LocationCard control={control} content={content} />
-      {isNew && (
-        <ButtonStack>
-          <Button
-            title="Save and add another"
-            variant="secondary"
-            onPress={() => void editor.submit(saveAndAddAnother)}
-          />
-        </ButtonStack>
-      )}
       {!isNew && (
         <DeleteItemCard
           collectionId={collection.id}
@@ -142,3 +152,7 @@ export function ItemEditor({
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  addAnother: { marginHorizontal: metrics.margin, marginVertical: 8 },
+});

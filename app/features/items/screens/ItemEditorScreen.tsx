@@ -15,6 +15,7 @@ import type { ItemParams } from '../routes';
 type EditorParams = ItemParams['ItemEditor'];
 
 export function ItemEditorScreen({
+  navigation,
   route: { params },
 }: ScreenProps<'ItemEditor'>): ReactNode {
   return (
@@ -24,7 +25,13 @@ export function ItemEditorScreen({
       title="Item"
       minimumRole="WRITE"
     >
-      {content => <ItemEditorSequence content={content} params={params} />}
+      {content => (
+        <ItemEditorSequence
+          content={content}
+          params={params}
+          onClearDraft={() => navigation.setParams({ draft: undefined })}
+        />
+      )}
     </CollectionGate>
   );
 }
@@ -53,14 +60,19 @@ function getInitialItem(
 function ItemEditorSequence({
   content,
   params,
+  onClearDraft,
 }: {
   content: CollectionContent;
   params: EditorParams;
+  onClearDraft: () => void;
 }): ReactNode {
-  const [item, setItem] = useState(() => getInitialItem(content, params));
+  const [item, setItem] = useState(
+    () => params.draft?.item ?? getInitialItem(content, params),
+  );
   const [previousItemName, setPreviousItemName] = useState<string>();
 
   function startNextItem(savedForm: ValidItemForm): void {
+    onClearDraft();
     setPreviousItemName(savedForm.name);
     setItem(createNewItem(savedForm.containerId));
   }
@@ -74,6 +86,7 @@ function ItemEditorSequence({
       content={content}
       item={item}
       isNew={params.itemId === undefined}
+      draft={params.draft}
       previousItemName={previousItemName}
       onAddAnother={startNextItem}
     />

@@ -1,0 +1,29 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { Screen, Text } from '@app/components';
+import { renderComponent } from '@dev/testing/render';
+
+const detailScreen = (
+  <Screen title="Écu" titleMode="onScroll">
+    <Text>Content</Text>
+  </Screen>
+);
+
+it('goes back from its bar', async () => {
+  const app = await renderComponent(detailScreen);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(app.getCurrentRoute()?.name).toBe('Previous');
+});
+
+it('shows its title in the bar only once the content has scrolled', async () => {
+  await renderComponent(detailScreen);
+  expect(screen.queryByText('Écu')).toBeNull();
+
+  fireEvent.scroll(screen.getByText('Content'), {
+    nativeEvent: { contentOffset: { y: 100 } },
+  });
+
+  expect(screen.getByRole('heading', { name: 'Écu' })).toBeOnTheScreen();
+});
