@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Role } from '@data/model';
+import { withRole } from '@dev/testing/browse';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen, type TestScreen } from '@dev/testing/render';
 import { buildContent, buildField } from '@dev/testing/rows';
@@ -18,9 +19,7 @@ function renderSettings(role: Role): Promise<TestScreen> {
     'CollectionSettings',
     { collectionId: 'collection' },
     {
-      collections: [
-        { ...CONTENT, collection: { ...CONTENT.collection, role } },
-      ],
+      collections: [withRole(CONTENT, role)],
     },
   );
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDays, toCalendarDate } from '@data/dates';
+import { withRole } from '@dev/testing/browse';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen } from '@dev/testing/render';
 import { buildContent, buildField, buildItem } from '@dev/testing/rows';
@@ -20,9 +21,7 @@ it('lists a new collection as owned and empty', async () => {
 it("lists another owner's collection as shared, with the role", async () => {
   const content = buildContent({});
   await renderScreen('Collections', undefined, {
-    collections: [
-      { ...content, collection: { ...content.collection, role: 'WRITE' } },
-    ],
+    collections: [withRole(content, 'WRITE')],
   });
 
   expect(

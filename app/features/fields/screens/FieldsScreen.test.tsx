@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { listFields } from '@data/fields';
 import type { CollectionContent } from '@data/model';
+import { withRole } from '@dev/testing/browse';
 import { pressControl } from '@dev/testing/interactions';
 import { renderScreen, type TestScreen } from '@dev/testing/render';
 import { buildContent, buildField } from '@dev/testing/rows';
@@ -42,10 +43,7 @@ it('reorders a field without dragging', async () => {
 });
 
 it('shows a writer no field controls', async () => {
-  await renderFields({
-    ...CONTENT,
-    collection: { ...CONTENT.collection, role: 'WRITE' },
-  });
+  await renderFields(withRole(CONTENT, 'WRITE'));
 
   expect(screen.getByText("You can't change this")).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add field' })).toBeNull();

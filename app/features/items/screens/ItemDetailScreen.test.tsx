@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, toCalendarDate } from '@data/dates';
 import type { Field, Item, Role } from '@data/model';
+import { withRole } from '@dev/testing/browse';
 import { pressControl } from '@dev/testing/interactions';
 import { renderScreen, type TestScreen } from '@dev/testing/render';
 import { buildContent, buildField, buildItem } from '@dev/testing/rows';
@@ -21,9 +22,7 @@ function renderDetail(
     'ItemDetail',
     { collectionId: 'collection', itemId: 'Soup' },
     {
-      collections: [
-        { ...content, collection: { ...content.collection, role } },
-      ],
+      collections: [withRole(content, role)],
     },
   );
 }
