@@ -10,3 +10,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's mock lacks the commands that drive Android's ripple.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  default: jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/ViewNativeComponent',
+  ).default,
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+}));
