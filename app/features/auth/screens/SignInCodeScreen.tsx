@@ -34,7 +34,7 @@ export function SignInCodeScreen({
       <CodeForm
         autoFocus
         email={email}
-        submitTitle="Sign in"
+        submitTitle="Sign in with code"
         onVerified={completeSignIn}
       />
     </AuthScreen>
