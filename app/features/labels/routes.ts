@@ -1,5 +1,8 @@
 import type { Route } from '@app/navigation/types';
 
+import { LabelsScreen } from './screens/LabelsScreen';
+import { ScannerScreen } from './screens/ScannerScreen';
+
 export type LabelParams = {
   Labels: {
     collectionId: string;
@@ -9,4 +12,7 @@ export type LabelParams = {
   Scanner: undefined;
 };
 
-export const labelRoutes: Route[] = [];
+export const labelRoutes: Route[] = [
+  { name: 'Labels', component: LabelsScreen, presentation: 'modal' },
+  { name: 'Scanner', component: ScannerScreen, presentation: 'fullScreen' },
+];

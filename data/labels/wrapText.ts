@@ -1,0 +1,25 @@
+const ELLIPSIS = '…';
+
+/** Returns the longest start of `text` that fits, and at least its first character. */
+function takeFittingText(text: string, fits: (line: string) => boolean): string {
+  let length = 1;
+  while (length < text.length && fits(text.slice(0, length + 1))) {
+    length += 1;
+  }
+  return text.slice(0, length);
+}
+
+/** Breaks `text` at spaces, or inside a word that is too long. The last line ends in an ellipsis when text is left. */
+export function wrapText(text: string, maximumLineCount: number, fits: (line: string) => boolean): string[] {
+  const lines: string[] = [];
+  let rest = text;
+  while (!fits(rest) && lines.length < maximumLineCount - 1) {
+    const fittingLength = takeFittingText(rest, fits).length;
+    const spaceIndex = rest.lastIndexOf(' ', fittingLength);
+    const lineLength = spaceIndex > 0 ? spaceIndex : fittingLength;
+    lines.push(rest.slice(0, lineLength));
+    rest = rest.slice(lineLength).trimStart();
+  }
+  const lastLine = fits(rest) ? rest : takeFittingText(rest, line => fits(line + ELLIPSIS)).trimEnd() + ELLIPSIS;
+  return [...lines, lastLine];
+}
