@@ -6,9 +6,7 @@ async function signInWithCode(page, backend, email) {
   await page
     .getByRole('textbox', { name: 'Code' })
     .fill(await backend.mail.waitForCode(email));
-  await page
-    .getByRole('button', { name: 'Sign in with code' })
-    .click();
+  await page.getByRole('button', { name: 'Sign in with code' }).click();
 }
 
 test('signing up leads to an empty Collections tab', async ({ openDevice }) => {

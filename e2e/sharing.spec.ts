@@ -7,6 +7,7 @@ import {
   seedCollection,
   test,
 } from './support';
+import { openCollectionTool } from './support/collectionMenu';
 
 const COINS = {
   name: 'Coins',
@@ -21,12 +22,6 @@ const COINS = {
 
 async function openCollection(page, name) {
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
-}
-
-async function openMembers(page, collectionName) {
-  await openCollection(page, collectionName);
-  await page.getByRole('button', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Members' }).click();
 }
 
 async function sendInvite(page, email) {
@@ -54,7 +49,7 @@ test('an invited user accepts, and reads without edit controls (check 8)', async
 }) => {
   const owner = (await openDevice(ana)).page;
   const invitee = (await openDevice(ben)).page;
-  await openMembers(owner, 'Coins');
+  await openCollectionTool(owner, 'Coins', 'Members');
 
   await sendInvite(owner, ' Ben@Example.com');
   await expect(invitee.getByRole('tab', { name: 'Invites' })).toContainText(
@@ -79,7 +74,7 @@ test('a reader who becomes a writer adds an item that the owner sees (check 9)',
   const owner = (await openDevice(ana)).page;
   const member = (await openDevice(ben)).page;
   await openCollection(member, 'Coins');
-  await openMembers(owner, 'Coins');
+  await openCollectionTool(owner, 'Coins', 'Members');
 
   await owner.getByRole('button', { name: /^Ben Okafor/ }).click();
   await owner.getByRole('radio', { name: /^Write/ }).click();
@@ -136,7 +131,7 @@ test('a removed member returns to Collections with a notice', async ({
   const member = (await openDevice(ben)).page;
   await openCollection(member, 'Coins');
   await member.getByText('5 Francs').click();
-  await openMembers(owner, 'Coins');
+  await openCollectionTool(owner, 'Coins', 'Members');
 
   await owner.getByRole('button', { name: /^Ben Okafor/ }).click();
   await owner.getByRole('button', { name: 'Remove from collection' }).click();
@@ -199,7 +194,7 @@ test('a revoked invite disappears for the invitee', async ({ openDevice }) => {
   const invitee = (await openDevice(ben)).page;
   await invitee.getByRole('tab', { name: 'Invites' }).click();
   await invitee.getByRole('button', { name: 'Accept Coins' }).waitFor();
-  await openMembers(owner, 'Coins');
+  await openCollectionTool(owner, 'Coins', 'Members');
 
   await owner.getByRole('button', { name: /^Revoke/ }).click();
 
@@ -209,7 +204,7 @@ test('a revoked invite disappears for the invitee', async ({ openDevice }) => {
 test('inviting a member says "already a member"', async ({ openDevice }) => {
   await addMember(ana, coins.id, ben, 'WRITE');
   const { page } = await openDevice(ana);
-  await openMembers(page, 'Coins');
+  await openCollectionTool(page, 'Coins', 'Members');
 
   await sendInvite(page, ' Ben@Example.com');
 
@@ -221,7 +216,7 @@ test('a transfer of ownership leaves the previous owner an admin', async ({
 }) => {
   await addMember(ana, coins.id, ben, 'WRITE');
   const { page } = await openDevice(ana);
-  await openMembers(page, 'Coins');
+  await openCollectionTool(page, 'Coins', 'Members');
 
   await page.getByRole('button', { name: /^Ben Okafor/ }).click();
   await page.getByRole('button', { name: 'Transfer ownership' }).click();

@@ -1,11 +1,24 @@
 import {
-  concatTransformationMatrix, drawObject, PDFDocument, type PDFFont, type PDFPage, popGraphicsState, PrintScaling, pushGraphicsState, StandardFonts,
+  concatTransformationMatrix,
+  drawObject,
+  PDFDocument,
+  type PDFFont,
+  type PDFPage,
+  popGraphicsState,
+  PrintScaling,
+  pushGraphicsState,
+  StandardFonts,
 } from 'pdf-lib';
 
 import type { Label } from './labels';
 import { getLabelLayout, type LabelLayout, type TextStyle } from './layout';
 import { createQrCode } from './qrCode';
-import { countLabelsPerPage, type Frame, getLabelFrame, type LabelSheet } from './sheets';
+import {
+  countLabelsPerPage,
+  type Frame,
+  getLabelFrame,
+  type LabelSheet,
+} from './sheets';
 import { wrapText } from './wrapText';
 
 /** Resolves to a base64 JPEG of the label's text frame, drawn with the system's fonts. */
@@ -42,12 +55,23 @@ export class LabelDocument {
     this.boldFont = document.embedStandardFont(StandardFonts.HelveticaBold);
     this.encodableCodePoints = new Set(this.regularFont.getCharacterSet());
     this.page = this.addPage();
-    document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+    document.catalog
+      .getOrCreateViewerPreferences()
+      .setPrintScaling(PrintScaling.None);
   }
 
   /** `skippedCount` leaves the first labels of a partly used sheet empty. */
-  static async create(sheet: LabelSheet, skippedCount: number, rasterizeText: TextRasterizer): Promise<LabelDocument> {
-    return new LabelDocument(await PDFDocument.create(), sheet, skippedCount, rasterizeText);
+  static async create(
+    sheet: LabelSheet,
+    skippedCount: number,
+    rasterizeText: TextRasterizer,
+  ): Promise<LabelDocument> {
+    return new LabelDocument(
+      await PDFDocument.create(),
+      sheet,
+      skippedCount,
+      rasterizeText,
+    );
   }
 
   async addLabel(label: Label): Promise<void> {
@@ -62,7 +86,10 @@ export class LabelDocument {
     if (this.canEncode(label.title + label.subtitle)) {
       this.drawText(label, layout, textRectangle);
     } else {
-      this.page.drawImage(await this.document.embedJpg(await this.rasterizeText(label)), textRectangle);
+      this.page.drawImage(
+        await this.document.embedJpg(await this.rasterizeText(label)),
+        textRectangle,
+      );
     }
   }
 
@@ -71,34 +98,72 @@ export class LabelDocument {
   }
 
   private addPage(): PDFPage {
-    return this.document.addPage([this.sheet.page.width, this.sheet.page.height]);
+    return this.document.addPage([
+      this.sheet.page.width,
+      this.sheet.page.height,
+    ]);
   }
 
   private canEncode(text: string): boolean {
-    return Array.from(text).every(character => this.encodableCodePoints.has(character.codePointAt(0) ?? 0));
+    return Array.from(text).every(character =>
+      this.encodableCodePoints.has(character.codePointAt(0) ?? 0),
+    );
   }
 
-  private toRectangle(labelFrame: Frame, { left, top, width, height }: Frame): Rectangle {
-    return { x: labelFrame.left + left, y: this.sheet.page.height - labelFrame.top - top - height, width, height };
+  private toRectangle(
+    labelFrame: Frame,
+    { left, top, width, height }: Frame,
+  ): Rectangle {
+    return {
+      x: labelFrame.left + left,
+      y: this.sheet.page.height - labelFrame.top - top - height,
+      width,
+      height,
+    };
   }
 
   /** The modules go into a compressed stream: an operator object for each would exhaust the memory. */
   private drawCode(link: string, { x, y, width, height }: Rectangle): void {
     const { size, runs } = createQrCode(link);
     const { context } = this.document;
-    const path = runs.map(({ column, row, length }) => `${column} ${row} ${length} 1 re`).join('\n');
-    const form = context.flateStream(`${path}\nf`, { Type: 'XObject', Subtype: 'Form', BBox: [0, 0, size, size] });
+    const path = runs
+      .map(({ column, row, length }) => `${column} ${row} ${length} 1 re`)
+      .join('\n');
+    const form = context.flateStream(`${path}\nf`, {
+      Type: 'XObject',
+      Subtype: 'Form',
+      BBox: [0, 0, size, size],
+    });
     this.page.pushOperators(
       pushGraphicsState(),
-      concatTransformationMatrix(width / size, 0, 0, -height / size, x, y + height),
+      concatTransformationMatrix(
+        width / size,
+        0,
+        0,
+        -height / size,
+        x,
+        y + height,
+      ),
       drawObject(this.page.node.newXObject('Code', context.register(form))),
       popGraphicsState(),
     );
   }
 
-  private drawText(label: Label, layout: LabelLayout, { x, y, width, height }: Rectangle): void {
-    const wrapLines = (text: string, font: PDFFont, style: TextStyle): { text: string; font: PDFFont; style: TextStyle }[] =>
-      wrapText(text, style.maximumLineCount, line => font.widthOfTextAtSize(line, style.fontSize) <= width).map(line => ({
+  private drawText(
+    label: Label,
+    layout: LabelLayout,
+    { x, y, width, height }: Rectangle,
+  ): void {
+    const wrapLines = (
+      text: string,
+      font: PDFFont,
+      style: TextStyle,
+    ): { text: string; font: PDFFont; style: TextStyle }[] =>
+      wrapText(
+        text,
+        style.maximumLineCount,
+        line => font.widthOfTextAtSize(line, style.fontSize) <= width,
+      ).map(line => ({
         text: line,
         font,
         style,
@@ -107,11 +172,19 @@ export class LabelDocument {
       ...wrapLines(label.title, this.boldFont, layout.titleStyle),
       ...wrapLines(label.subtitle, this.regularFont, layout.subtitleStyle),
     ];
-    const textHeight = lines.reduce((sum, line) => sum + line.style.lineHeight, 0);
+    const textHeight = lines.reduce(
+      (sum, line) => sum + line.style.lineHeight,
+      0,
+    );
     let lineBottom = y + (height + textHeight) / 2;
     lines.forEach(({ text, font, style }) => {
       lineBottom -= style.lineHeight;
-      this.page.drawText(text, { x, y: lineBottom + style.lineHeight * BASELINE_RATIO, font, size: style.fontSize });
+      this.page.drawText(text, {
+        x,
+        y: lineBottom + style.lineHeight * BASELINE_RATIO,
+        font,
+        size: style.fontSize,
+      });
     });
   }
 }

@@ -15,19 +15,35 @@ function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ');
 }
 
-export function createContainerLabel(content: CollectionContent, container: Container): Label {
+export function createContainerLabel(
+  content: CollectionContent,
+  container: Container,
+): Label {
   return {
     title: collapseSpaces(container.name),
-    subtitle: collapseSpaces(container.note || formatPath(content, container.parentId)),
-    link: buildLink({ type: 'container', collectionId: content.collection.id, containerId: container.id }),
+    subtitle: collapseSpaces(
+      container.note || formatPath(content, container.parentId),
+    ),
+    link: buildLink({
+      type: 'container',
+      collectionId: content.collection.id,
+      containerId: container.id,
+    }),
   };
 }
 
 /** An item's label names the collection and not its container, because items move. */
-export function createItemLabel({ collection }: CollectionContent, item: Item): Label {
+export function createItemLabel(
+  { collection }: CollectionContent,
+  item: Item,
+): Label {
   return {
     title: collapseSpaces(item.name),
     subtitle: collapseSpaces(collection.name),
-    link: buildLink({ type: 'item', collectionId: collection.id, itemId: item.id }),
+    link: buildLink({
+      type: 'item',
+      collectionId: collection.id,
+      itemId: item.id,
+    }),
   };
 }

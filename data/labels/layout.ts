@@ -23,19 +23,37 @@ const SHORT_TITLE_LENGTH = 7;
 
 function createTextStyle(fontSize: number, height: number): TextStyle {
   const lineHeight = fontSize * LINE_SPACING;
-  return { fontSize, lineHeight, maximumLineCount: Math.floor(height / lineHeight) };
+  return {
+    fontSize,
+    lineHeight,
+    maximumLineCount: Math.floor(height / lineHeight),
+  };
 }
 
-export function getLabelLayout({ label: { width, height }, fontSize }: LabelSheet, { title }: Label): LabelLayout {
+export function getLabelLayout(
+  { label: { width, height }, fontSize }: LabelSheet,
+  { title }: Label,
+): LabelLayout {
   // The padding is also the code's quiet zone.
   const padding = Math.min(height * 0.1, width * 0.05);
   const innerHeight = height - 2 * padding;
   const codeSize = Math.min(innerHeight, width * 0.4);
   const textLeft = codeSize + 2 * padding;
-  const titleSize = countCodePoints(title) <= SHORT_TITLE_LENGTH ? fontSize * 1.7 : fontSize;
+  const titleSize =
+    countCodePoints(title) <= SHORT_TITLE_LENGTH ? fontSize * 1.7 : fontSize;
   return {
-    codeFrame: { left: padding, top: (height - codeSize) / 2, width: codeSize, height: codeSize },
-    textFrame: { left: textLeft, top: padding, width: width - textLeft - padding, height: innerHeight },
+    codeFrame: {
+      left: padding,
+      top: (height - codeSize) / 2,
+      width: codeSize,
+      height: codeSize,
+    },
+    textFrame: {
+      left: textLeft,
+      top: padding,
+      width: width - textLeft - padding,
+      height: innerHeight,
+    },
     titleStyle: createTextStyle(titleSize, innerHeight * 0.66),
     subtitleStyle: createTextStyle(fontSize * 0.72, innerHeight * 0.34),
   };

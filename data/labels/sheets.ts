@@ -80,12 +80,18 @@ export function getDefaultPaper(locale: string): Paper {
   return LETTER_REGION.test(locale) ? 'letter' : 'a4';
 }
 
-export function countLabelsPerPage({ columnCount, rowCount }: LabelSheet): number {
+export function countLabelsPerPage({
+  columnCount,
+  rowCount,
+}: LabelSheet): number {
   return columnCount * rowCount;
 }
 
 /** Returns the frame of the label at `index` on a page, counting along rows. The grid is centred. */
-export function getLabelFrame({ page, label, columnCount, rowCount, columnGap }: LabelSheet, index: number): Frame {
+export function getLabelFrame(
+  { page, label, columnCount, rowCount, columnGap }: LabelSheet,
+  index: number,
+): Frame {
   const columnPitch = label.width + columnGap;
   const leftMargin = (page.width - columnCount * columnPitch + columnGap) / 2;
   const topMargin = (page.height - rowCount * label.height) / 2;

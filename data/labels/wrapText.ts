@@ -1,7 +1,10 @@
 const ELLIPSIS = '…';
 
 /** Returns the longest start of `text` that fits, and at least its first character. */
-function takeFittingText(text: string, fits: (line: string) => boolean): string {
+function takeFittingText(
+  text: string,
+  fits: (line: string) => boolean,
+): string {
   let length = 1;
   while (length < text.length && fits(text.slice(0, length + 1))) {
     length += 1;
@@ -10,7 +13,11 @@ function takeFittingText(text: string, fits: (line: string) => boolean): string 
 }
 
 /** Breaks `text` at spaces, or inside a word that is too long. The last line ends in an ellipsis when text is left. */
-export function wrapText(text: string, maximumLineCount: number, fits: (line: string) => boolean): string[] {
+export function wrapText(
+  text: string,
+  maximumLineCount: number,
+  fits: (line: string) => boolean,
+): string[] {
   const lines: string[] = [];
   let rest = text;
   while (!fits(rest) && lines.length < maximumLineCount - 1) {
@@ -20,6 +27,8 @@ export function wrapText(text: string, maximumLineCount: number, fits: (line: st
     lines.push(rest.slice(0, lineLength));
     rest = rest.slice(lineLength).trimStart();
   }
-  const lastLine = fits(rest) ? rest : takeFittingText(rest, line => fits(line + ELLIPSIS)).trimEnd() + ELLIPSIS;
+  const lastLine = fits(rest)
+    ? rest
+    : takeFittingText(rest, line => fits(line + ELLIPSIS)).trimEnd() + ELLIPSIS;
   return [...lines, lastLine];
 }

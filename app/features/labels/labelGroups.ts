@@ -1,5 +1,9 @@
 import { listItemsWithin } from '@data/itemIndex';
-import { createContainerLabel, createItemLabel, type Label } from '@data/labels/labels';
+import {
+  createContainerLabel,
+  createItemLabel,
+  type Label,
+} from '@data/labels/labels';
 import type { CollectionContent, Container, Item } from '@data/model';
 import { getItems } from '@data/shards';
 import { DEFAULT_SORT, sortItems } from '@data/sorting';
@@ -16,12 +20,21 @@ export interface LabelGroup {
 }
 
 /** Returns the groups that the screen offers, without empty ones. */
-export function listLabelGroups(content: CollectionContent, { containerId, itemIds }: LabelParams['Labels']): LabelGroup[] {
-  function groupContainers(title: string, containers: readonly Container[]): LabelGroup {
+export function listLabelGroups(
+  content: CollectionContent,
+  { containerId, itemIds }: LabelParams['Labels'],
+): LabelGroup[] {
+  function groupContainers(
+    title: string,
+    containers: readonly Container[],
+  ): LabelGroup {
     return {
       title,
       labelCount: containers.length,
-      createLabels: limit => containers.slice(0, limit).map(container => createContainerLabel(content, container)),
+      createLabels: limit =>
+        containers
+          .slice(0, limit)
+          .map(container => createContainerLabel(content, container)),
     };
   }
 
@@ -30,17 +43,30 @@ export function listLabelGroups(content: CollectionContent, { containerId, itemI
       title,
       labelCount: items.length,
       createLabels: limit =>
-        sortItems(items, DEFAULT_SORT, content.fields).slice(0, limit).map(item => createItemLabel(content, item)),
+        sortItems(items, DEFAULT_SORT, content.fields)
+          .slice(0, limit)
+          .map(item => createItemLabel(content, item)),
     };
   }
 
   const container = content.containers[containerId ?? ''];
   const groups = itemIds
-    ? [groupItems(itemIds.length === 1 ? 'This item' : 'Selected items', getItems(content, itemIds))]
+    ? [
+        groupItems(
+          itemIds.length === 1 ? 'This item' : 'Selected items',
+          getItems(content, itemIds),
+        ),
+      ]
     : [
         groupContainers('This container', container ? [container] : []),
-        groupContainers(container ? 'Containers inside' : 'Containers', listDescendants(content.containers, containerId)),
-        groupItems(container ? 'Items inside' : 'Items', listItemsWithin(content, containerId)),
+        groupContainers(
+          container ? 'Containers inside' : 'Containers',
+          listDescendants(content.containers, containerId),
+        ),
+        groupItems(
+          container ? 'Items inside' : 'Items',
+          listItemsWithin(content, containerId),
+        ),
       ];
   return groups.filter(group => group.labelCount > 0);
 }

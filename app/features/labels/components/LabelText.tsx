@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { lightTheme } from '@app/theme';
+import { lightPalette } from '@app/theme/palette';
 import type { Label } from '@data/labels/labels';
 import type { LabelLayout, TextStyle } from '@data/labels/layout';
 
@@ -14,12 +14,23 @@ interface LabelTextProps {
 
 /** A label's text frame as it prints: black on white, whatever the theme and the text size. */
 export function LabelText({ label, layout, scale }: LabelTextProps): ReactNode {
-  function renderText(text: string, style: TextStyle, fontWeight: '400' | '700'): ReactNode {
+  function renderText(
+    text: string,
+    style: TextStyle,
+    fontWeight: '400' | '700',
+  ): ReactNode {
     return (
       <Text
         allowFontScaling={false}
         numberOfLines={style.maximumLineCount}
-        style={[styles.text, { fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale, fontWeight }]}
+        style={[
+          styles.text,
+          {
+            fontSize: style.fontSize * scale,
+            lineHeight: style.lineHeight * scale,
+            fontWeight,
+          },
+        ]}
       >
         {text}
       </Text>
@@ -28,7 +39,9 @@ export function LabelText({ label, layout, scale }: LabelTextProps): ReactNode {
 
   const { width, height } = layout.textFrame;
   return (
-    <View style={[styles.frame, { width: width * scale, height: height * scale }]}>
+    <View
+      style={[styles.frame, { width: width * scale, height: height * scale }]}
+    >
       {renderText(label.title, layout.titleStyle, '700')}
       {renderText(label.subtitle, layout.subtitleStyle, '400')}
     </View>
@@ -36,6 +49,6 @@ export function LabelText({ label, layout, scale }: LabelTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'center', backgroundColor: lightTheme.colors.surface },
-  text: { color: lightTheme.colors.text },
+  frame: { justifyContent: 'center', backgroundColor: lightPalette.surface },
+  text: { color: lightPalette.text },
 });

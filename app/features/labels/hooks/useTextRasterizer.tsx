@@ -18,7 +18,9 @@ interface CaptureRequest {
 const CAPTURE_SCALE = 2;
 
 /** Returns an off-screen view, which the caller renders, and a function that captures a label's text in it. */
-export function useTextRasterizer(sheet: LabelSheet): [ReactNode, TextRasterizer] {
+export function useTextRasterizer(
+  sheet: LabelSheet,
+): [ReactNode, TextRasterizer] {
   const { viewCapture } = useServices();
   const viewRef = useRef<View>(null);
   const [request, setRequest] = useState<CaptureRequest>();
@@ -39,12 +41,24 @@ export function useTextRasterizer(sheet: LabelSheet): [ReactNode, TextRasterizer
 
   const offscreenView = request && (
     <View aria-hidden style={styles.offscreen}>
-      <View key={request.label.link} ref={viewRef} collapsable={false} onLayout={() => request.resolve(captureView())}>
-        <LabelText label={request.label} layout={getLabelLayout(sheet, request.label)} scale={CAPTURE_SCALE} />
+      <View
+        key={request.label.link}
+        ref={viewRef}
+        collapsable={false}
+        onLayout={() => request.resolve(captureView())}
+      >
+        <LabelText
+          label={request.label}
+          layout={getLabelLayout(sheet, request.label)}
+          scale={CAPTURE_SCALE}
+        />
       </View>
     </View>
   );
-  return [offscreenView, label => new Promise(resolve => setRequest({ label, resolve }))];
+  return [
+    offscreenView,
+    label => new Promise(resolve => setRequest({ label, resolve })),
+  ];
 }
 
 const styles = StyleSheet.create({

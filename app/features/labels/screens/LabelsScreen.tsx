@@ -1,8 +1,18 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { Card, ChoiceRow, EmptyState, OptionRow, Row, Stepper } from '@app/components';
+import {
+  Card,
+  ChoiceRow,
+  EmptyState,
+  OptionRow,
+  Row,
+  Stepper,
+} from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
-import { createCheckpoint, type TaskContext } from '@app/features/transfer/checkpoint';
+import {
+  createCheckpoint,
+  type TaskContext,
+} from '@app/features/transfer/checkpoint';
 import { ActionFooter } from '@app/features/transfer/components/ActionFooter';
 import { TransferScreen } from '@app/features/transfer/components/TransferScreen';
 import { useTask } from '@app/features/transfer/hooks/useTask';
@@ -11,7 +21,12 @@ import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
 import { LabelDocument } from '@data/labels/LabelDocument';
 import { MAXIMUM_LABEL_COUNT } from '@data/labels/labels';
-import { countLabelsPerPage, getDefaultPaper, LABEL_SHEETS, type LabelSize } from '@data/labels/sheets';
+import {
+  countLabelsPerPage,
+  getDefaultPaper,
+  LABEL_SHEETS,
+  type LabelSize,
+} from '@data/labels/sheets';
 import type { CollectionContent } from '@data/model';
 import { formatCount, formatQuantity } from '@data/numbers';
 
@@ -36,13 +51,23 @@ function describeLabelError(): string {
 
 export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactNode {
   return (
-    <CollectionGate isModal title="Labels" collectionId={route.params.collectionId}>
+    <CollectionGate
+      isModal
+      title="Labels"
+      collectionId={route.params.collectionId}
+    >
       {content => <LabelsForm content={content} params={route.params} />}
     </CollectionGate>
   );
 }
 
-function LabelsForm({ content, params }: { content: CollectionContent; params: LabelParams['Labels'] }): ReactNode {
+function LabelsForm({
+  content,
+  params,
+}: {
+  content: CollectionContent;
+  params: LabelParams['Labels'];
+}): ReactNode {
   const services = useServices();
   const { locale } = services;
   const task = useTask(describeLabelError);
@@ -52,14 +77,22 @@ function LabelsForm({ content, params }: { content: CollectionContent; params: L
   const [usedCount, setUsedCount] = useState(0);
   const sheet = LABEL_SHEETS[paper][size];
   const [offscreenView, rasterizeText] = useTextRasterizer(sheet);
-  const groups = useMemo(() => listLabelGroups(content, params), [content, params]);
+  const groups = useMemo(
+    () => listLabelGroups(content, params),
+    [content, params],
+  );
   const group = groups.find(({ title }) => title === groupTitle) ?? groups[0];
   const firstLabel = useMemo(() => group?.createLabels(1)[0], [group]);
 
   if (!group || !firstLabel) {
     return (
       <TransferScreen title="Labels">
-        <EmptyState icon="qrcode" tint="gray" title="Nothing to label" message="Add containers or items first." />
+        <EmptyState
+          icon="qrcode"
+          tint="gray"
+          title="Nothing to label"
+          message="Add containers or items first."
+        />
       </TransferScreen>
     );
   }
@@ -76,12 +109,20 @@ function LabelsForm({ content, params }: { content: CollectionContent; params: L
   async function shareLabels(context: TaskContext): Promise<void> {
     const checkpoint = createCheckpoint(context);
     await checkpoint(0);
-    const document = await LabelDocument.create(sheet, skippedCount, rasterizeText);
+    const document = await LabelDocument.create(
+      sheet,
+      skippedCount,
+      rasterizeText,
+    );
     for (const [index, label] of createLabels(labelCount).entries()) {
       await document.addLabel(label);
       await checkpoint(index / labelCount);
     }
-    const uri = await prepareSharedFileUri(services, `${content.collection.name} labels`, 'pdf');
+    const uri = await prepareSharedFileUri(
+      services,
+      `${content.collection.name} labels`,
+      'pdf',
+    );
     await services.files.writeBytes(uri, await document.save());
     await checkpoint(1);
     await services.sharing.shareFile({ uri, mimeType: 'application/pdf' });
@@ -105,7 +146,10 @@ function LabelsForm({ content, params }: { content: CollectionContent; params: L
         }
       >
         <LabelPreview label={firstLabel} sheet={sheet} />
-        <Card title="Labels for" footer="Scanning a label opens it in Stowbook, only for people who already have access.">
+        <Card
+          title="Labels for"
+          footer="Scanning a label opens it in Stowbook, only for people who already have access."
+        >
           {groups.map(option => (
             <OptionRow
               key={option.title}
@@ -116,14 +160,32 @@ function LabelsForm({ content, params }: { content: CollectionContent; params: L
             />
           ))}
         </Card>
-        <Card title="Sheet" footer={`${labelsPerPage} to a sheet, ${sheet.description}. Print at actual size.`}>
-          <ChoiceRow label="Paper" choices={PAPER_CHOICES} value={paper} onChange={setPaper} />
-          <ChoiceRow label="Size" choices={SIZE_CHOICES} value={size} onChange={setSize} />
+        <Card
+          title="Sheet"
+          footer={`${labelsPerPage} to a sheet, ${sheet.description}. Print at actual size.`}
+        >
+          <ChoiceRow
+            label="Paper"
+            choices={PAPER_CHOICES}
+            value={paper}
+            onChange={setPaper}
+          />
+          <ChoiceRow
+            label="Size"
+            choices={SIZE_CHOICES}
+            value={size}
+            onChange={setSize}
+          />
           <Row
             variant="form"
             title="Skip used labels"
             accessory={
-              <Stepper label="skipped labels" value={skippedCount} maximum={labelsPerPage - 1} onStep={delta => setUsedCount(skippedCount + delta)} />
+              <Stepper
+                label="skipped labels"
+                value={skippedCount}
+                maximum={labelsPerPage - 1}
+                onStep={delta => setUsedCount(skippedCount + delta)}
+              />
             }
           />
         </Card>

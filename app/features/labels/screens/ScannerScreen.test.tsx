@@ -32,5 +32,7 @@ it('offers the settings when the camera is denied', async () => {
 
   await renderScreen('Scanner', undefined, { services });
 
-  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Open settings' }),
+  ).toBeOnTheScreen();
 });

@@ -8,7 +8,9 @@ import { parseLink } from '@data/links';
 import { ScannerPanel } from '../components/ScannerPanel';
 
 /** Opens the container or the item whose label is scanned. */
-export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode {
+export function ScannerScreen({
+  navigation,
+}: ScreenProps<'Scanner'>): ReactNode {
   const [hasUnknownCode, setHasUnknownCode] = useState(false);
 
   function openLabel(code: string): void {
@@ -24,7 +26,11 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
   return (
     <ScannerPanel
       title="Scan a label"
-      hint={hasUnknownCode ? "That isn't a Stowbook label. To find a barcode, scan it from a collection's search." : 'Point the camera at a Stowbook label.'}
+      hint={
+        hasUnknownCode
+          ? "That isn't a Stowbook label. To find a barcode, scan it from a collection's search."
+          : 'Point the camera at a Stowbook label.'
+      }
       onScan={openLabel}
       onClose={() => navigation.goBack()}
     />
