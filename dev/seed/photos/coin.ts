@@ -22,7 +22,7 @@ export interface CoinDesign {
 
 const WIDTH = 1000;
 const HEIGHT = 750;
-const RADIUS = 290;
+const RADIUS = 270;
 const SHADOW_OFFSET = 12;
 const SHADOW_BLUR = 22;
 

@@ -117,7 +117,8 @@ func TestRestoreKeepsEveryPageOfItemsAndEveryLevel(t *testing.T) {
 }
 
 func TestInvalidRowRestoresNothing(t *testing.T) {
-	ana := startUser(t)
+	t.Parallel()
+	server := apitest.Start(t)
 	cases := map[string]struct{ path, oldText, newText string }{
 		"blank collection name":  {"manifest.json", `"Coins"`, `" "`},
 		"invalid icon":           {"manifest.json", `"coin"`, `"<svg>"`},
@@ -130,9 +131,10 @@ func TestInvalidRowRestoresNothing(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
+			ana := server.WithTest(t).SignUp("Ana")
 			archive := backuptest.LoadVersion1(t).Replace(t, testCase.path, testCase.oldText, testCase.newText).Zip(t)
 
-			ana.WithTest(t).RestoreBackup(uuid.New(), archive).RequireFieldError("file")
+			ana.RestoreBackup(uuid.New(), archive).RequireFieldError("file")
 
 			ana.Server.RunJob(apitest.MediaCleanupJob)
 			assert.Zero(t, ana.Server.CountRows("collections"))

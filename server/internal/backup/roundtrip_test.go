@@ -171,10 +171,11 @@ func describeCollection(device *apitest.Device) description {
 }
 
 func TestBackupThenRestoreGivesTheSameCollection(t *testing.T) {
-	user := startUser(t)
+	t.Parallel()
+	server := apitest.Start(t)
 	for seed := range roundTripSeedCount {
 		t.Run(fmt.Sprint("seed ", seed), func(t *testing.T) {
-			ana := user.WithTest(t)
+			ana := server.WithTest(t).SignUp("Ana")
 			drawn := rapid.Custom(drawSample).Example(seed)
 			original := ana.OpenCollection(ana.CreateCollection("Coins").ID)
 			original.Apply(append(drawn.edits, apitest.NewEdit("update", "collection", original.CollectionID, drawn.collection))...)

@@ -188,7 +188,8 @@ func TestDeletingAPhotoMakesRoomForAnother(t *testing.T) {
 }
 
 func TestUploadRefusesAnUnusableFile(t *testing.T) {
-	ana, itemID := startWithItem(t)
+	t.Parallel()
+	server := apitest.Start(t)
 	cases := map[string]struct {
 		file   []byte
 		status int
@@ -201,10 +202,14 @@ func TestUploadRefusesAnUnusableFile(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			ana.WithTest(t).UploadPhoto(itemID, uuid.New(), testCase.file).RequireError(testCase.status, testCase.code)
+			ana := server.WithTest(t).SignUpOwner("Ana")
+
+			response := ana.UploadPhoto(ana.CreateItem("5 Francs", nil), uuid.New(), testCase.file)
+
+			response.RequireError(testCase.status, testCase.code)
 		})
 	}
-	assert.Empty(t, ana.Server.ListMediaFiles())
+	assert.Empty(t, server.ListMediaFiles())
 }
 
 func TestUploadNamesAnInvalidPart(t *testing.T) {
@@ -227,7 +232,8 @@ func TestUploadNamesAnInvalidPart(t *testing.T) {
 }
 
 func TestUploadRefusesAMalformedForm(t *testing.T) {
-	ana, itemID := startWithItem(t)
+	t.Parallel()
+	server := apitest.Start(t)
 	form := apitest.BuildMultipart(t, nil, mediatest.NewJPEG(t, 64, 48))
 	bodies := map[string]apitest.RawBody{
 		"no boundary": {ContentType: "multipart/form-data", Reader: strings.NewReader("text")},
@@ -236,7 +242,11 @@ func TestUploadRefusesAMalformedForm(t *testing.T) {
 	}
 	for name, body := range bodies {
 		t.Run(name, func(t *testing.T) {
-			ana.WithTest(t).Post(apitest.PhotosPath(itemID), body).RequireError(http.StatusBadRequest, contract.ErrorCodeValidationFailed)
+			ana := server.WithTest(t).SignUpOwner("Ana")
+
+			response := ana.Post(apitest.PhotosPath(ana.CreateItem("5 Francs", nil)), body)
+
+			response.RequireError(http.StatusBadRequest, contract.ErrorCodeValidationFailed)
 		})
 	}
 }

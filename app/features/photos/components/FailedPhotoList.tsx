@@ -12,6 +12,7 @@ import type { QueuedPhoto, UploadFailure } from '@app/features/photos/slice';
 import { useCollectionContent, useShowNotice } from '@app/features/sync/hooks';
 import { useAppSelector } from '@app/redux/hooks';
 import { useRuntime } from '@app/redux/RuntimeProvider';
+import { useServices } from '@app/services';
 import { getItem } from '@data/shards';
 
 interface FailedPhotoRowProps {
@@ -19,6 +20,7 @@ interface FailedPhotoRowProps {
   failure: UploadFailure;
   showsItemName: boolean;
   onRetry(): void;
+  onShare(): void;
   onRemove(): void;
 }
 
@@ -27,6 +29,7 @@ function FailedPhotoRow({
   failure,
   showsItemName,
   onRetry,
+  onShare,
   onRemove,
 }: FailedPhotoRowProps): ReactNode {
   const content = useCollectionContent(photo.collectionId);
@@ -46,6 +49,9 @@ function FailedPhotoRow({
             onPress={onRetry}
           />
         )}
+        {failure !== 'file_missing' && (
+          <Button title="Share" variant="secondary" size="small" onPress={onShare} />
+        )}
         <Button
           title="Remove"
           variant="secondary"
@@ -60,12 +66,20 @@ function FailedPhotoRow({
 /** The photos that the server refused: those of one item, or all when `itemId` is absent. */
 export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
   const { photoQueue } = useRuntime();
+  const { files, sharing } = useServices();
   const { confirm } = useDialogs();
   const showNotice = useShowNotice();
   const queue = useAppSelector(state => state.photoQueue);
 
   function showError(error: unknown): void {
     showNotice(getErrorText(error));
+  }
+
+  /** A camera photo exists nowhere else, so the user can take a copy before removing it. */
+  async function sharePhoto({ path }: QueuedPhoto): Promise<void> {
+    const uri = `${files.cacheUri}/photo.jpg`;
+    await files.copyFile(`${files.documentsUri}/${path}`, uri);
+    await sharing.shareFile({ uri, mimeType: 'image/jpeg' });
   }
 
   async function removePhoto(publicId: string): Promise<void> {
@@ -90,6 +104,7 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
         onRetry={() =>
           void photoQueue.retryFailedPhoto(photo.publicId).catch(showError)
         }
+        onShare={() => void sharePhoto(photo).catch(showError)}
         onRemove={() => void removePhoto(photo.publicId)}
       />
     ) : (

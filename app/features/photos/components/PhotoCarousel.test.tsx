@@ -73,6 +73,16 @@ test('a failed photo gives its reason', () => {
   expect(screen.getByText(/already has 10 photos/)).toBeOnTheScreen();
 });
 
+test('a failed photo can be shared', async () => {
+  const bytes = new Uint8Array([1, 2]);
+  await app.services.files.writeBytes('file:///documents/back.jpg', bytes);
+  queuePhoto({ status: 'failed', failure: 'forbidden' });
+
+  await pressControl('Share');
+
+  await waitFor(() => expect(app.services.sharing.sharedFiles).toMatchObject([{ bytes }]));
+});
+
 test('a failed photo is removed after a confirmation', async () => {
   queuePhoto({ status: 'failed', failure: 'unsupported' });
 

@@ -22,6 +22,13 @@ import { LIMITS } from '@data/limits';
 /** Below this horizontal distance, a touch belongs to the editor's own scrolling. */
 const DRAG_ACTIVATION_DISTANCE = 10;
 
+function getFooterText(photoCount: number): string | undefined {
+  if (photoCount >= LIMITS.photosPerItem) {
+    return `An item holds up to ${LIMITS.photosPerItem} photos. Hold and drag to reorder.`;
+  }
+  return photoCount > 1 ? 'Hold and drag to reorder.' : undefined;
+}
+
 /** The Item Editor's photo card: add, drag to reorder, and remove. */
 export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
   const { haptics } = useServices();
@@ -79,7 +86,7 @@ export function PhotoStrip({ draft }: { draft: PhotoDraft }): ReactNode {
   return (
     <Card
       title={`Photos · ${photos.length} of ${LIMITS.photosPerItem}`}
-      footer={photos.length > 1 ? 'Hold and drag to reorder.' : undefined}
+      footer={getFooterText(photos.length)}
       error={picker.error}
     >
       <DraggableFlatList

@@ -16,6 +16,8 @@ import { createStylesHook, DarkThemeScope, metrics } from '@app/theme';
 import type { Item } from '@data/model';
 import { getItem } from '@data/shards';
 
+const MAX_ZOOM = 4;
+
 interface PhotoViewerProps {
   item: Item;
   initialIndex: number;
@@ -49,6 +51,7 @@ function PhotoViewer({
         ref={gallery}
         data={[...photos]}
         initialIndex={index}
+        maxScale={MAX_ZOOM}
         gap={metrics.margin}
         tapOnEdgeToItem={false}
         keyExtractor={photo => photo.publicId}
