@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { createStylesHook, metrics } from '@app/theme';
 
 import { Button, IconButton } from '../Button';
@@ -24,6 +25,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(tone === 'destructive' ? message : undefined);
   const color = tone === 'neutral' ? 'secondaryText' : tone;
   return (
     <View style={styles.banner}>

@@ -1,17 +1,14 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** Renders nothing without a `message`. */
 export function InlineError({ message }: { message?: string }): ReactNode {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (message && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

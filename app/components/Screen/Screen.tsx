@@ -30,7 +30,7 @@ export function Screen({
           bottomOffset={KEYBOARD_GAP}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={16}
+
           refreshControl={
             onRefresh && (
               <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />

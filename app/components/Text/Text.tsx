@@ -39,6 +39,10 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // Unlike `View`, the native `Text` does not read `aria-live`.
+      accessibilityLiveRegion={
+        textProps['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...textProps}
       style={[
         typography[variant],

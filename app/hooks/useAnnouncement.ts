@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Has VoiceOver read each new `message`, because iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
