@@ -1,7 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { Card, FieldInputRow, SuggestionRow } from '@app/components';
+import {
+  Card,
+  FieldInputRow,
+  IconButton,
+  SuggestionRow,
+} from '@app/components';
+import { useBarcodeScanner } from '@app/features/labels/hooks/useBarcodeScanner';
 import { listFields } from '@data/fields';
 import type { CollectionContent, Field } from '@data/model';
 import type { ItemForm, ValidItemForm } from '@data/schemas/item';
@@ -66,6 +72,8 @@ function FieldValueInput({
     field: { ref, value = '', onChange, onBlur },
     fieldState,
   } = useController({ control, name: `values.${field.id}` });
+  const [scannerOverlay, scanBarcode] = useBarcodeScanner();
+  const isText = field.type === 'string';
   return (
     <>
       <FieldInputRow
@@ -75,17 +83,29 @@ function FieldValueInput({
         error={fieldState.error?.message}
         returnKeyType={onNext ? 'next' : 'done'}
         submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+        accessory={
+          isText && (
+            <IconButton
+              icon="barcode-scan"
+              label={`Scan a barcode into ${field.label}`}
+              color="secondaryText"
+              size={20}
+              onPress={() => scanBarcode(onChange)}
+            />
+          )
+        }
         onChangeText={onChange}
         onFocus={onFocus}
         onBlur={onBlur}
         onSubmitEditing={onNext}
       />
-      {isActive && field.type === 'string' && (
+      {isActive && isText && (
         <SuggestionRow
           suggestions={suggestValues(content, field.id, value)}
           onSelect={onChange}
         />
       )}
+      {scannerOverlay}
     </>
   );
 }

@@ -162,6 +162,16 @@ describe('inputs', () => {
     expect(screen.getByLabelText('Grade')).toHaveDisplayValue('Very fine');
   });
 
+  it('scans a barcode into a text field', async () => {
+    const { services } = await renderEditor({ fields: [buildField('ISBN')] });
+
+    await pressControl('Scan a barcode into ISBN');
+    await screen.findByTestId('scanner');
+    await act(async () => services.scanner.codes.emit('9780140449136'));
+
+    expect(screen.getByLabelText('ISBN')).toHaveDisplayValue('9780140449136');
+  });
+
   it("completes a tag from the collection's tags", async () => {
     await renderEditor({
       items: [buildItem('Stew', { tags: ['beef', 'homemade'] })],
