@@ -13,7 +13,7 @@ import (
 // Errors for an image that is refused.
 var (
 	ErrFileTooLarge     = fmt.Errorf("file exceeds %d bytes", MaxFileBytes)
-	ErrTooManyPixels    = fmt.Errorf("image exceeds %d pixels", MaxPixelCount)
+	ErrTooManyPixels    = fmt.Errorf("image exceeds %d pixels, or %d on one edge", MaxPixelCount, maxSourceEdgePixels)
 	ErrUnsupportedImage = errors.New("file is not a valid JPEG, PNG or WebP image")
 )
 

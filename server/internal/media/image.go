@@ -28,6 +28,9 @@ const (
 	photoQuality        = 85
 	thumbnailQuality    = 80
 
+	// maxSourceEdgePixels bounds the resizer's tables, which grow with an edge and not the area.
+	maxSourceEdgePixels = 1 << 15
+
 	// decodePixelBudget bounds the pixels, and so the memory, of all images
 	// that are decoded at one time.
 	decodePixelBudget = 32_000_000
@@ -126,7 +129,7 @@ func inspectFile(file []byte) (sourceImage, error) {
 	if config.Width < 1 || config.Height < 1 {
 		return sourceImage{}, ErrUnsupportedImage
 	}
-	if config.Width > MaxPixelCount/config.Height {
+	if max(config.Width, config.Height) > maxSourceEdgePixels || config.Width*config.Height > MaxPixelCount {
 		return sourceImage{}, ErrTooManyPixels
 	}
 

@@ -151,15 +151,16 @@ func TestNormalizeRefusesBeforeDecoding(t *testing.T) {
 		file     []byte
 		expected error
 	}{
-		"empty file":         {nil, ErrUnsupportedImage},
-		"text":               {[]byte("name,value\n"), ErrUnsupportedImage},
-		"SVG":                {[]byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), ErrUnsupportedImage},
-		"GIF":                {gifFile.Bytes(), ErrUnsupportedImage},
-		"truncated JPEG":     {file[:len(file)-10], ErrUnsupportedImage},
-		"zero height":        {mediatest.DeclareDimensions(t, 16, 0), ErrUnsupportedImage},
-		"too many scans":     {manyScans, ErrUnsupportedImage},
-		"over 10 MB":         {slices.Concat(file, make([]byte, MaxFileBytes)), ErrFileTooLarge},
-		"over 25 megapixels": {mediatest.DeclareDimensions(t, 5001, 5000), ErrTooManyPixels},
+		"empty file":          {nil, ErrUnsupportedImage},
+		"text":                {[]byte("name,value\n"), ErrUnsupportedImage},
+		"SVG":                 {[]byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), ErrUnsupportedImage},
+		"GIF":                 {gifFile.Bytes(), ErrUnsupportedImage},
+		"truncated JPEG":      {file[:len(file)-10], ErrUnsupportedImage},
+		"zero height":         {mediatest.DeclareDimensions(t, 16, 0), ErrUnsupportedImage},
+		"too many scans":      {manyScans, ErrUnsupportedImage},
+		"over 10 MB":          {slices.Concat(file, make([]byte, MaxFileBytes)), ErrFileTooLarge},
+		"extremely long edge": {mediatest.DeclareDimensions(t, maxSourceEdgePixels+1, 1), ErrTooManyPixels},
+		"over 25 megapixels":  {mediatest.DeclareDimensions(t, 5001, 5000), ErrTooManyPixels},
 	}
 	// Decoding is impossible without a budget, and waiting for one fails at once.
 	processor := NewProcessor()

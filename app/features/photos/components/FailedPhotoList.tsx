@@ -50,7 +50,12 @@ function FailedPhotoRow({
           />
         )}
         {failure !== 'file_missing' && (
-          <Button title="Share" variant="secondary" size="small" onPress={onShare} />
+          <Button
+            title="Share"
+            variant="secondary"
+            size="small"
+            onPress={onShare}
+          />
         )}
         <Button
           title="Remove"

@@ -80,7 +80,9 @@ test('a failed photo can be shared', async () => {
 
   await pressControl('Share');
 
-  await waitFor(() => expect(app.services.sharing.sharedFiles).toMatchObject([{ bytes }]));
+  await waitFor(() =>
+    expect(app.services.sharing.sharedFiles).toMatchObject([{ bytes }]),
+  );
 });
 
 test('a failed photo is removed after a confirmation', async () => {
