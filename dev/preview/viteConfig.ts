@@ -27,7 +27,6 @@ export function createViteConfig(): InlineConfig {
   return mergeConfig(createSourceConfig(PROJECT_DIRECTORY), {
     configFile: false,
     root: __dirname,
-    cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
     logLevel: 'error',
     plugins: [rnw()],
     build: {
