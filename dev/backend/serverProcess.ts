@@ -28,7 +28,14 @@ export interface ServerProcessOptions {
 export async function buildServer(): Promise<void> {
   await promisify(execFile)(
     'go',
-    ['build', '-buildvcs=false', '-o', SERVER_BINARY_PATH, './cmd/server'],
+    [
+      'build',
+      '-buildvcs=false',
+      '-trimpath',
+      '-o',
+      SERVER_BINARY_PATH,
+      './cmd/server',
+    ],
     { cwd: path.join(PROJECT_DIRECTORY, 'server') },
   ).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ENOENT'
