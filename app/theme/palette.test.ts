@@ -62,7 +62,12 @@ describe.each([
     ['destructive', 'destructiveFill'],
     ['success', 'successFill'],
   ] as const)('gives %s a contrast of 4.5 on %s', (text, fill) => {
-    const contrasts = [colors.background, colors.surface].map(background =>
+    const contrasts = [
+      colors.background,
+      colors.sheetBackground,
+      colors.surface,
+      colors.raisedSurface,
+    ].map(background =>
       getContrast(colors[text], blendFill(colors[fill], background)),
     );
 

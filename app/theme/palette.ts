@@ -55,7 +55,7 @@ export const darkPalette: Palette = {
   background: '#000000',
   sheetBackground: '#111113',
   surface: '#1C1C1E',
-  raisedSurface: '#242426',
+  raisedSurface: '#1C1C1E',
   text: '#FFFFFF',
   secondaryText: '#98989F',
   separator: '#3E3E40',
