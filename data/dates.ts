@@ -1,5 +1,5 @@
 /** Calendar dates are `yyyy-MM-dd` strings. They have no time zone, so all arithmetic is in UTC. */
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 import { DEFAULT_FORMAT } from '@data/defaults';
@@ -132,7 +132,7 @@ export function formatDate(
   pattern: string = DEFAULT_FORMAT.datePattern,
 ): string {
   return format(
-    new UTCDate(toUtcTime(date)),
+    new UTCDateMini(toUtcTime(date)),
     normalizeDatePattern(pattern) ?? DEFAULT_FORMAT.datePattern,
   );
 }

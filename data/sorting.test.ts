@@ -1,4 +1,6 @@
-import { DEFAULT_SORT, sortItems } from '@data/sorting';
+import fc from 'fast-check';
+
+import { createItemSorter, DEFAULT_SORT, sortItems } from '@data/sorting';
 import { buildField, buildItem, indexById } from '@dev/testing/rows';
 
 function sortNames(names) {
@@ -82,4 +84,24 @@ it('sorts by name when the sorted field was deleted', () => {
     {},
   );
   expect(sorted.map(item => item.name)).toEqual(['a', 'b']);
+});
+
+it('gives the same order when it reuses the last one', () => {
+  const fields = indexById([buildField('field', { type: 'number' })]);
+  const sort = { key: 'field', direction: 'descending' };
+  const items = Array.from({ length: 40 }, (_, index) =>
+    buildItem(`item ${index}`, {
+      values: index % 5 ? { field: index % 3 } : {},
+    }),
+  );
+
+  fc.assert(
+    fc.property(fc.array(fc.shuffledSubarray(items)), lists => {
+      const sortList = createItemSorter(sort, fields);
+      expect(lists.map(sortList)).toEqual(
+        lists.map(list => sortItems(list, sort, fields)),
+      );
+    }),
+    { seed: 1 },
+  );
 });

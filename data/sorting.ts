@@ -13,6 +13,9 @@ export const DEFAULT_SORT: ItemSort = { key: 'name', direction: 'ascending' };
 /** Only the start of a long text decides its position. */
 const SORTED_PREFIX_LENGTH = 200;
 
+/** Beyond this many new items, sorting all of them is faster than inserting each. */
+const MAXIMUM_INSERTION_COUNT = 20;
+
 interface SortEntry {
   item: Item;
   key: FieldValue | undefined;
@@ -51,15 +54,11 @@ function compareNames(left: Item, right: Item): number {
   );
 }
 
-/** Sorts by raw value. Empty values come last in both directions, and ties are broken by name. */
-export function sortItems(
-  items: readonly Item[],
-  sort: ItemSort,
-  fields: RowsById<Field>,
-): Item[] {
-  const readKey = getKeyReader(sort.key, fields);
-  const sign = sort.direction === 'ascending' ? 1 : -1;
-  const compareEntries = (left: SortEntry, right: SortEntry): number => {
+function createComparator({
+  direction,
+}: ItemSort): (left: SortEntry, right: SortEntry) => number {
+  const sign = direction === 'ascending' ? 1 : -1;
+  return (left, right) => {
     if (left.key === right.key) {
       return compareNames(left.item, right.item);
     }
@@ -68,8 +67,57 @@ export function sortItems(
     }
     return left.key < right.key ? -sign : sign;
   };
+}
+
+/** Sorts by raw value. Empty values come last in both directions, and ties are broken by name. */
+export function sortItems(
+  items: readonly Item[],
+  sort: ItemSort,
+  fields: RowsById<Field>,
+): Item[] {
+  const readKey = getKeyReader(sort.key, fields);
   return items
     .map((item): SortEntry => ({ item, key: readKey(item) }))
-    .sort(compareEntries)
+    .sort(createComparator(sort))
     .map(entry => entry.item);
+}
+
+/**
+ * Returns a function with the result of `sortItems`, for a list that is sorted
+ * again and again. After an edit or a narrower search it reuses its last order.
+ */
+export function createItemSorter(
+  sort: ItemSort,
+  fields: RowsById<Field>,
+): (items: readonly Item[]) => readonly Item[] {
+  const readKey = getKeyReader(sort.key, fields);
+  const compareEntries = createComparator(sort);
+  let lastResult: readonly Item[] = [];
+
+  function insertItem(sortedItems: Item[], item: Item): void {
+    const entry = { item, key: readKey(item) };
+    let [start, end] = [0, sortedItems.length];
+    while (start < end) {
+      const middle = (start + end) >>> 1;
+      const other = sortedItems[middle] ?? item;
+      if (compareEntries({ item: other, key: readKey(other) }, entry) < 0) {
+        start = middle + 1;
+      } else {
+        end = middle;
+      }
+    }
+    sortedItems.splice(start, 0, item);
+  }
+
+  return items => {
+    const newItems = new Set(items);
+    const knownItems = lastResult.filter(item => newItems.delete(item));
+    if (newItems.size > MAXIMUM_INSERTION_COUNT) {
+      lastResult = sortItems(items, sort, fields);
+    } else {
+      newItems.forEach(item => insertItem(knownItems, item));
+      lastResult = knownItems;
+    }
+    return lastResult;
+  };
 }
