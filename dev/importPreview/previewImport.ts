@@ -9,6 +9,7 @@ import { proposeCollectionName } from '@data/spreadsheet/import/collectionName';
 import { findHeaderRowNumber } from '@data/spreadsheet/import/findHeaderRow';
 import { planImport } from '@data/spreadsheet/import/planImport';
 import { proposeMapping } from '@data/spreadsheet/import/proposeMapping';
+import { proposeSheet } from '@data/spreadsheet/import/proposeSheet';
 import type { RowIssue } from '@data/spreadsheet/import/types';
 import { getPath } from '@data/tree';
 
@@ -46,12 +47,12 @@ function formatIssue({
   return { row: rowNumber, column: columnLabel, reason };
 }
 
-/** Returns the default proposal for importing a file's first sheet as a new collection. */
+/** Returns the default proposal for importing a file as a new collection. */
 export async function previewImport(
   bytes: Uint8Array,
   fileName: string,
 ): Promise<ImportPreview> {
-  const [sheet] = await readSheets(bytes);
+  const sheet = proposeSheet(await readSheets(bytes));
   const table = await buildTable(sheet, findHeaderRowNumber(sheet));
   if (table.rows.length + table.errors.length === 0) {
     throw new SpreadsheetFileError('empty');

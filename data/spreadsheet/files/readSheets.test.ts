@@ -99,6 +99,18 @@ describe('an XLSX file', () => {
     expect(sheets.map(sheet => sheet.name)).toEqual(['Coins', 'Notes']);
   });
 
+  it('is proposed from the sheet after a cover sheet', async () => {
+    const bytes = await buildWorkbook({
+      Cover: [['My coins'], ['Spring 2026']],
+      Coins: [
+        ['Name', 'Year'],
+        ['Écu', 1794],
+      ],
+    });
+
+    expect((await previewFile(bytes)).items).toMatchObject([{ name: 'Écu' }]);
+  });
+
   it('asks no question about a number cell', async () => {
     const bytes = await buildWorkbook({
       Coins: [

@@ -10,10 +10,16 @@ import {
   useDialogs,
   useEditor,
 } from '@app/components';
-import { useSaveEdits } from '@app/features/sync/hooks';
+import {
+  useGetCollectionContent,
+  useSaveEdits,
+} from '@app/features/sync/hooks';
 import { useServices } from '@app/services';
 import { createBlankCollection } from '@data/defaults';
-import { draftCollectionCreate } from '@data/edits/drafts';
+import {
+  draftCollectionCreate,
+  draftCollectionUpdate,
+} from '@data/edits/drafts';
 import { generateId } from '@data/ids';
 import type { CollectionContent } from '@data/model';
 import { collectionSchema } from '@data/schemas/collection';
@@ -57,13 +63,14 @@ export function ImportEditor({
   const navigation = useNavigation();
   const { haptics, locale } = useServices();
   const saveEdits = useSaveEdits();
+  const getContent = useGetCollectionContent();
   // A snapshot, so that a sync does not restart the planning.
   const [content] = useState(
     () =>
       destination ?? createEmptyContent(createBlankCollection(generateId())),
   );
   const [saveProgress, setSaveProgress] = useState(0);
-  const planner = useImportPlan(file.sheets[0], content);
+  const planner = useImportPlan(file.sheets, content);
   const form = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: {
@@ -89,11 +96,18 @@ export function ImportEditor({
 
   async function saveImport(plan: ImportPlan, name: string): Promise<void> {
     const collectionId = content.collection.id;
-    const collectionDrafts = destination
-      ? []
-      : draftCollectionCreate(collectionId, { name });
     setSaveProgress(0);
-    await saveEdits(collectionId, collectionDrafts.concat(plan.drafts), {
+    if (!destination) {
+      // Undo needs the collection to exist first. A retry finds it already there.
+      const created = getContent(collectionId)?.collection;
+      await saveEdits(
+        collectionId,
+        created
+          ? draftCollectionUpdate(created, { name })
+          : draftCollectionCreate(collectionId, { name }),
+      );
+    }
+    await saveEdits(collectionId, plan.drafts, {
       undoMessage: buildUndoMessage(plan, locale),
       onProgress: setSaveProgress,
     });

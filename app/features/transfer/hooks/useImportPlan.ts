@@ -9,6 +9,7 @@ import {
   planImport,
 } from '@data/spreadsheet/import/planImport';
 import { proposeMapping } from '@data/spreadsheet/import/proposeMapping';
+import { proposeSheet } from '@data/spreadsheet/import/proposeSheet';
 import type { ColumnMapping, Table } from '@data/spreadsheet/import/types';
 import type { Checkpoint, Sheet } from '@data/spreadsheet/types';
 
@@ -70,10 +71,12 @@ async function analyzeSheet(
 
 /** Holds the user's choices for one file, and replans the import after each. */
 export function useImportPlan(
-  firstSheet: Sheet,
+  sheets: readonly [Sheet, ...Sheet[]],
   content: CollectionContent,
 ): ImportPlanner {
-  const [choices, setChoices] = useState(() => proposeChoices(firstSheet));
+  const [choices, setChoices] = useState(() =>
+    proposeChoices(proposeSheet(sheets)),
+  );
   const { result, isRunning, progress, error } = useComputation(
     useCallback(
       (checkpoint: Checkpoint) => analyzeSheet(choices, content, checkpoint),
