@@ -1,9 +1,9 @@
 import '../preview/fonts.css';
 
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Preview } from '@storybook/react-native-web-vite';
 import type { ComponentType, ReactElement } from 'react';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AppProviders } from '@app/AppProviders';
 import { createAppRuntime } from '@app/redux/runtime';
