@@ -157,7 +157,7 @@ test('long text and deep nesting', async ({ createUser, openDevice }) => {
   const name =
     'Commemorative and pattern issues of the Second Empire, struck in Paris and Lille';
   const containerPath = [
-    ...Array.from({ length: 30 }, (_, index) => `Level ${index + 1}`),
+    ...Array.from({ length: 30 }, (_, index) => `Tray ${index + 1}`),
     name,
   ];
   const collection = await seedCollection(ana, {

@@ -4,18 +4,28 @@ import type { ReactNode } from 'react';
 import { SearchButton } from '@app/components';
 import type { Collection } from '@data/model';
 
+import { useScanSearch } from '../hooks/useScanSearch';
+
 export function CollectionSearchButton({
   collection,
 }: {
   collection: Collection;
 }): ReactNode {
   const navigation = useNavigation();
+  const [scanner, openScanner] = useScanSearch(openSearch);
+
+  function openSearch(query?: string): void {
+    navigation.navigate('Search', { collectionId: collection.id, query });
+  }
+
   return (
-    <SearchButton
-      placeholder={`Search ${collection.name}`}
-      onPress={() =>
-        navigation.navigate('Search', { collectionId: collection.id })
-      }
-    />
+    <>
+      <SearchButton
+        placeholder={`Search ${collection.name}`}
+        onPress={openSearch}
+        onScan={openScanner}
+      />
+      {scanner}
+    </>
   );
 }

@@ -39,6 +39,16 @@ export function ContainerHeader({
     });
   }
 
+  const addButton = canEdit && (
+    <Button
+      title="Add container"
+      icon="plus"
+      variant="secondary"
+      size="small"
+      onPress={openEditor}
+    />
+  );
+
   return (
     <>
       {containerId !== null && (
@@ -61,19 +71,17 @@ export function ContainerHeader({
           message={`Shared publicly by ${collection.ownerDisplayName}`}
         />
       )}
-      {(hasChildren || canEdit) && (
-        <View style={!hasChildren && styles.emptySection}>
-          <SectionHeader title="Containers" size="large">
-            {canEdit && (
-              <Button
-                title="Add container"
-                icon="plus"
-                variant="secondary"
-                size="small"
-                onPress={openEditor}
-              />
-            )}
-          </SectionHeader>
+      {hasChildren && (
+        <SectionHeader title="Containers" size="large">
+          {addButton}
+        </SectionHeader>
+      )}
+      {!hasChildren && canEdit && (
+        <View style={styles.emptySection}>
+          <Text variant="callout" color="secondaryText">
+            No containers
+          </Text>
+          {addButton}
         </View>
       )}
     </>
@@ -82,5 +90,14 @@ export function ContainerHeader({
 
 const styles = StyleSheet.create({
   note: { marginHorizontal: metrics.margin, marginBottom: 10, lineHeight: 21 },
-  emptySection: { marginBottom: 8 },
+  emptySection: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    marginHorizontal: metrics.margin,
+    marginBottom: 16,
+    paddingLeft: 4,
+  },
 });

@@ -153,5 +153,5 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: metrics.margin },
+  chips: { paddingHorizontal: metrics.margin, paddingBottom: 14 },
 });

@@ -46,7 +46,7 @@ export function RangeFilterSheet({
       }
       onClose={onClose}
     >
-      <Card footer="Both ends are included. Leave one empty for no limit.">
+      <Card footer="Leave one empty for no limit.">
         <FieldValueRows {...rowProps} name="minimum" label="From" />
         <FieldValueRows {...rowProps} name="maximum" label="To" />
       </Card>

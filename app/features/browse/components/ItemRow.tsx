@@ -5,7 +5,11 @@ import { Row, Text } from '@app/components';
 import { ItemThumbnail } from '@app/features/photos/components';
 import { useServices } from '@app/services';
 import { splitCountField } from '@data/counts';
-import { formatRowValues } from '@data/formatting';
+import {
+  formatListValue,
+  formatRowValues,
+  formatValue,
+} from '@data/formatting';
 import { findSnippet } from '@data/highlights';
 import type { Field, Item, RowsById } from '@data/model';
 
@@ -68,6 +72,41 @@ function ItemDetails({
   );
 }
 
+function FieldLabel({ field }: { field: Field }): ReactNode {
+  return (
+    <Text
+      color="secondaryText"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.fieldLabel}
+    >
+      {field.label}
+    </Text>
+  );
+}
+
+/** The label of a number without a unit goes under it, so that a long label cannot truncate the number. */
+function TrailingValue({
+  item,
+  field,
+}: {
+  item: Item;
+  field: Field;
+}): ReactNode {
+  const { locale } = useServices();
+  const value = item.values[field.id];
+  const valueText = formatValue(field, value, locale);
+  const needsLabel = formatListValue(field, value, locale) !== valueText;
+  return (
+    <>
+      <Text weight="500" align="right" tabular>
+        {valueText}
+      </Text>
+      {needsLabel && <FieldLabel field={field} />}
+    </>
+  );
+}
+
 /** Memoized: with stable callbacks, an edit re-renders only the row of the edited item. */
 export const ItemRow = memo(function ItemRow({
   item,
@@ -83,7 +122,7 @@ export const ItemRow = memo(function ItemRow({
   const isCheckbox = isSelected !== undefined;
   const split =
     editableCollectionId && !isCheckbox ? splitCountField(fields) : null;
-  const { trailingText, subtitleTexts } = formatRowValues(
+  const { trailingField, trailingText, subtitleTexts } = formatRowValues(
     item,
     split?.otherFields ?? fields,
     locale,
@@ -108,13 +147,11 @@ export const ItemRow = memo(function ItemRow({
       trailing={
         !split && (
           <View style={styles.trailing}>
-            {isRightSideFree ? (
-              badges
-            ) : (
-              <Text weight="500" align="right" numberOfLines={2} tabular>
-                {trailingText}
-              </Text>
-            )}
+            {isRightSideFree
+              ? badges
+              : trailingField && (
+                  <TrailingValue item={item} field={trailingField} />
+                )}
           </View>
         )
       }
@@ -127,15 +164,7 @@ export const ItemRow = memo(function ItemRow({
               item={item}
               field={split.countField}
             />
-            <Text
-              aria-hidden
-              color="secondaryText"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={styles.stepperLabel}
-            >
-              {split.countField.label}
-            </Text>
+            <FieldLabel field={split.countField} />
           </View>
         )
       }
@@ -155,7 +184,7 @@ export const ItemRow = memo(function ItemRow({
 });
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '45%' },
+  trailing: { alignItems: 'flex-end', maxWidth: '45%' },
   stepper: { alignItems: 'center', paddingBottom: 4 },
-  stepperLabel: { maxWidth: 100, marginTop: -3, fontSize: 11 },
+  fieldLabel: { maxWidth: 100, marginTop: -1, fontSize: 11 },
 });

@@ -16,6 +16,8 @@ import { draftContainersCreate } from '@data/edits/bulkDrafts';
 import { draftContainerCreate, draftContainerUpdate } from '@data/edits/drafts';
 import { generateId } from '@data/ids';
 import type { CollectionContent } from '@data/model';
+import { useServices } from '@app/services';
+import { formatQuantity } from '@data/numbers';
 import { formatPath } from '@data/paths';
 import {
   containerSeriesSchema,
@@ -82,6 +84,7 @@ function ContainerForm({
   params,
 }: ContainerFormProps): ReactNode {
   const { collectionId, containerId, focusedInput = 'name' } = params;
+  const { locale } = useServices();
   const saveEdits = useSaveEdits();
   // The container as it was when the editor opened, so that only the user's own changes are sent.
   const [container] = useState(() => content.containers[containerId ?? '']);
@@ -116,7 +119,7 @@ function ContainerForm({
         parentId,
         listSeriesNames(form),
       );
-      const undoMessage = `Added ${name} ${form.first} to ${name} ${form.last}`;
+      const undoMessage = `Added ${formatQuantity(drafts.length, 'container', locale)}`;
       await saveEdits(collectionId, drafts, { undoMessage });
     } else {
       const sortIndex = getNextSortIndex(content.containers, parentId);

@@ -88,7 +88,7 @@ export function ContainerOrderScreen({
                 scrollBinding={scrollBinding}
                 footer={
                   <CardFooter>
-                    Drag a container by its handle. Everyone sees this order.
+                    Drag to reorder. Everyone sees this order.
                   </CardFooter>
                 }
               />

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildLink } from '@data/links';
 import { listHighlightedTexts, listRowNames } from '@dev/testing/browse';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderScreen } from '@dev/testing/render';
@@ -132,6 +133,35 @@ test('the incomplete filter keeps the items that lack a mandatory value', async 
   await pressControl(/Incomplete items/);
 
   expect(listRowNames('item-row')).toEqual(['通宝 (100% c++)']);
+});
+
+async function scanCode(code: string) {
+  const app = await searchFor('');
+  await pressControl('Scan a code');
+  await screen.findByTestId('scanner');
+  await act(async () => app.services.scanner.codes.emit(code));
+  return app;
+}
+
+test('a scanned barcode becomes the query', async () => {
+  await scanCode('9780140449136');
+
+  expect(screen.getByLabelText('Search Coins')).toHaveDisplayValue(
+    '9780140449136',
+  );
+});
+
+test('a scanned label opens its item', async () => {
+  const id = '00000000-0000-4000-8000-000000000001';
+
+  const app = await scanCode(
+    buildLink({ type: 'item', collectionId: id, itemId: id }),
+  );
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'ItemDetail',
+    params: { itemId: id },
+  });
 });
 
 test('the export receives the IDs of the results', async () => {

@@ -12,6 +12,7 @@ import type {
 import type { CollectionContent } from '@data/model';
 
 import { ResultsScreen } from '../components/ResultsScreen';
+import { useScanSearch } from '../hooks/useScanSearch';
 import { usePreparedSearch } from '../hooks/usePreparedSearch';
 
 const TITLE = 'Search';
@@ -26,6 +27,7 @@ function SearchView({ content, params }: SearchViewProps): ReactNode {
   const [query, setQuery] = useState(params.query ?? '');
   // The input updates first, and the results follow in a render that the next keystroke can interrupt.
   const deferredQuery = useDeferredValue(query);
+  const [scanner, openScanner] = useScanSearch(setQuery);
   usePreparedSearch(content);
   const { collection } = content;
 
@@ -35,13 +37,19 @@ function SearchView({ content, params }: SearchViewProps): ReactNode {
       screen={{
         title: TITLE,
         pinnedHeader: (
-          <SearchField
-            autoFocus={params.query === undefined && params.tags === undefined}
-            placeholder={`Search ${collection.name}`}
-            value={query}
-            onChangeText={setQuery}
-            style={styles.field}
-          />
+          <>
+            <SearchField
+              onScan={openScanner}
+              autoFocus={
+                params.query === undefined && params.tags === undefined
+              }
+              placeholder={`Search ${collection.name}`}
+              value={query}
+              onChangeText={setQuery}
+              style={styles.field}
+            />
+            {scanner}
+          </>
         ),
       }}
       query={deferredQuery}
