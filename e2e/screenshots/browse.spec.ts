@@ -28,7 +28,7 @@ async function captureSheet(page: Page, name: string): Promise<void> {
   await chooseInSheet(page, 'Close');
 }
 
-test('container view', async ({ createUser, openDevice }) => {
+test('collection root', async ({ createUser, openDevice }) => {
   const ana = await createUser('Ana Silva');
   await uploadCoinPhotos(ana, await seedCollection(ana, COINS_SEED), 7);
   const { page } = await openDevice(ana);
@@ -46,9 +46,14 @@ test('container view', async ({ createUser, openDevice }) => {
   await longPress(getContainerRow(page, 'Europe'));
   await chooseInSheet(page, 'Delete');
   await captureSheet(page, 'container-delete');
+});
 
-  await getContainerRow(page, 'Europe').click();
-  await getContainerRow(page, 'France').click();
+test('container view', async ({ createUser, openDevice }) => {
+  const ana = await createUser('Ana Silva');
+  await uploadCoinPhotos(ana, await seedCollection(ana, COINS_SEED), 7);
+  const { page } = await openDevice(ana);
+
+  await openCollection(page, 'Coins', 'Europe', 'France');
   await sortBy(page, 'Value', 'Highest first');
   await captureScene(page, 'container');
   await getButton(page, /^Sort:/).click();

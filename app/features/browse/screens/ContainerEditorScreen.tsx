@@ -12,11 +12,11 @@ import {
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import { useSaveEdits } from '@app/features/sync/hooks';
 import type { RouteParams, ScreenProps } from '@app/navigation/types';
+import { useServices } from '@app/services';
 import { draftContainersCreate } from '@data/edits/bulkDrafts';
 import { draftContainerCreate, draftContainerUpdate } from '@data/edits/drafts';
 import { generateId } from '@data/ids';
 import type { CollectionContent } from '@data/model';
-import { useServices } from '@app/services';
 import { formatQuantity } from '@data/numbers';
 import { formatPath } from '@data/paths';
 import {

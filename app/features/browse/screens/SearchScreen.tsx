@@ -12,8 +12,8 @@ import type {
 import type { CollectionContent } from '@data/model';
 
 import { ResultsScreen } from '../components/ResultsScreen';
-import { useScanSearch } from '../hooks/useScanSearch';
 import { usePreparedSearch } from '../hooks/usePreparedSearch';
+import { useScanSearch } from '../hooks/useScanSearch';
 
 const TITLE = 'Search';
 
