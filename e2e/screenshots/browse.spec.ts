@@ -132,6 +132,10 @@ test('freezer', async ({ createUser, openDevice }) => {
   await captureScene(page, 'container-count-zero');
   await chooseInSheet(page, 'Keep');
   await captureScene(page, 'container-offline');
+  await device.setScreenSize('smallPhone');
+  await getItemRow(page, 'Bolognese sauce').hover();
+  await page.mouse.wheel(0, 600);
+  await captureScene(page, 'container-scrolled');
 });
 
 test('moving boxes', async ({ createUser, openDevice }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { metrics } from '@app/theme';
@@ -14,6 +14,7 @@ export interface BarProps {
 
 /** A screen's top bar: a centred title on iOS, a Material top app bar on Android. */
 export function Bar({ title, leading, actions }: BarProps): ReactNode {
+  const [actionsWidth, setActionsWidth] = useState(0);
   const isMaterial = Platform.OS === 'android';
   const isCentered = !isMaterial && Boolean(title);
   return (
@@ -32,8 +33,19 @@ export function Bar({ title, leading, actions }: BarProps): ReactNode {
           {title}
         </Text>
       ) : null}
-      <View style={[styles.actionArea, isCentered && styles.growing]}>
-        <View style={styles.actions}>{actions}</View>
+      {/* Wide actions push the title off centre rather than cover it. */}
+      <View
+        style={[
+          styles.actionArea,
+          isCentered && [styles.growing, { minWidth: actionsWidth }],
+        ]}
+      >
+        <View
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {actions}
+        </View>
       </View>
     </View>
   );

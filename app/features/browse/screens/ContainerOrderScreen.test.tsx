@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Container } from '@data/model';
 import { listChildren } from '@data/tree';
@@ -27,7 +27,8 @@ test('a moved container keeps its new position', async () => {
     buildContainer('Garage'),
   ]);
 
-  await pressControl('Reorder Garage');
+  // `userEvent.press` holds for a real interval, which on a slow machine starts a drag.
+  fireEvent.press(await screen.findByLabelText('Reorder Garage'));
   await pressControl('Move to top');
 
   await waitFor(() => expect(listNames(app)).toEqual(['Garage', 'Attic']));
