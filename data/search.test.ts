@@ -95,3 +95,16 @@ it('finds containers by name', () => {
     searchContainers(containers, 'Box 17').map(container => container.name),
   ).toEqual(['Box 17']);
 });
+
+it('does not combine the terms of two items in one shard', () => {
+  const items = [
+    'gold ducat',
+    'silver ducat',
+    'gold florin',
+    'silver florin',
+  ].map((name, index) => buildItem(`${index}000000`, { name }));
+
+  expect(searchNames(buildContent({ items }), 'florin gold')).toEqual([
+    'gold florin',
+  ]);
+});

@@ -8,9 +8,16 @@ import type {
   ItemShard,
   RowsById,
 } from '@data/model';
-import { listShardItems } from '@data/shards';
+import { listItems, listShardItems } from '@data/shards';
 import { foldText } from '@data/text';
 import { compareContainers } from '@data/tree';
+
+/** The folded texts of a shard's items in one string, which Hermes scans three times as fast as many. */
+interface ShardText {
+  text: string;
+  /** Parallel to `listShardItems(shard)`. */
+  endOffsets: number[];
+}
 
 /** Splits `query` into folded terms, all of which must match. */
 export function parseQuery(query: string): string[] {
@@ -35,13 +42,50 @@ function buildSearchText(
   return foldText(parts.join('\n'));
 }
 
-/** The texts of a shard are parallel to `listShardItems(shard)`. */
+function buildShardText(
+  shard: ItemShard,
+  searchableFields: readonly Field[],
+): ShardText {
+  const itemTexts = listShardItems(shard).map(item =>
+    buildSearchText(item, searchableFields),
+  );
+  let offset = 0;
+  return {
+    text: itemTexts.join('\n'),
+    endOffsets: itemTexts.map(text => (offset += text.length + 1)),
+  };
+}
+
 const getSearchTextCache = memoizeByReference((fields: RowsById<Field>) => {
   const searchableFields = listSearchableFields(fields);
-  return memoizeByReference((shard: ItemShard): string[] =>
-    listShardItems(shard).map(item => buildSearchText(item, searchableFields)),
+  return memoizeByReference((shard: ItemShard) =>
+    buildShardText(shard, searchableFields),
   );
 });
+
+/** Scans for `firstTerm`, and checks `otherTerms` only in the items that hold it. */
+function searchShard(
+  shard: ItemShard,
+  { text, endOffsets }: ShardText,
+  firstTerm: string,
+  otherTerms: readonly string[],
+): Item[] {
+  let matchOffset = text.indexOf(firstTerm);
+  if (matchOffset < 0) {
+    return [];
+  }
+  return listShardItems(shard).filter((_, index) => {
+    const endOffset = endOffsets[index] ?? 0;
+    if (matchOffset < 0 || matchOffset >= endOffset) {
+      return false;
+    }
+    matchOffset = text.indexOf(firstTerm, endOffset);
+    return (
+      otherTerms.length === 0 ||
+      containsAll(text.slice(endOffsets[index - 1] ?? 0, endOffset), otherTerms)
+    );
+  });
+}
 
 /** Builds the search text of one shard ahead of a query, so that a caller can yield between shards. */
 export function prepareSearch(fields: RowsById<Field>, shard: ItemShard): void {
@@ -53,17 +97,20 @@ export function searchItems(
   content: Pick<CollectionContent, 'fields' | 'itemShards'>,
   query: string,
   tags: readonly string[] = [],
-): Item[] {
-  const terms = parseQuery(query);
-  const getSearchTexts = getSearchTextCache(content.fields);
-  const matches = content.itemShards.flatMap(shard => {
-    const items = listShardItems(shard);
-    if (terms.length === 0) {
-      return items;
-    }
-    const texts = getSearchTexts(shard);
-    return items.filter((_, index) => containsAll(texts[index] ?? '', terms));
-  });
+): readonly Item[] {
+  // The longest term has the fewest matches.
+  const [longestTerm, ...otherTerms] = parseQuery(query).sort(
+    (left, right) => right.length - left.length,
+  );
+  const getShardText = getSearchTextCache(content.fields);
+  const matches =
+    longestTerm === undefined
+      ? listItems(content)
+      : ([] as Item[]).concat(
+          ...content.itemShards.map(shard =>
+            searchShard(shard, getShardText(shard), longestTerm, otherTerms),
+          ),
+        );
   return tags.reduce(
     (items, tag) => items.filter(item => item.tags.includes(tag)),
     matches,

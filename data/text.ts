@@ -1,8 +1,8 @@
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 // eslint-disable-next-line no-control-regex -- PostgreSQL cannot store NUL.
 const NUL_OR_SURROGATE = /[\u0000\ud800-\udfff]/;
-const NON_ASCII = /[\u0080-\uffff]/;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+// eslint-disable-next-line no-control-regex -- On Hermes, this is twice as fast as a search for another character.
+const ASCII_TEXT = /^[\u0000-\u007f]*$/;
 const DIGIT_RUN = /\d+/g;
 
 /** Letters that Unicode does not decompose, with the spelling that people type for them. */
@@ -17,8 +17,8 @@ const LETTER_SPELLINGS: Record<string, string> = {
   ς: 'σ',
   '’': "'",
 };
-const SPELLED_LETTERS = new RegExp(
-  `[${Object.keys(LETTER_SPELLINGS).join('')}]`,
+const ACCENTS_AND_SPELLED_LETTERS = new RegExp(
+  `[\u0300-\u036f${Object.keys(LETTER_SPELLINGS).join('')}]`,
   'g',
 );
 
@@ -34,13 +34,15 @@ export function isStorableText(text: string): boolean {
 /** Removes case and accents, for matching and sorting. */
 export function foldText(text: string): string {
   const lowerCase = text.toLowerCase();
-  if (!NON_ASCII.test(lowerCase)) {
+  if (ASCII_TEXT.test(lowerCase)) {
     return lowerCase;
   }
   return lowerCase
     .normalize('NFD')
-    .replace(COMBINING_ACCENTS, '')
-    .replace(SPELLED_LETTERS, letter => LETTER_SPELLINGS[letter] ?? letter);
+    .replace(
+      ACCENTS_AND_SPELLED_LETTERS,
+      character => LETTER_SPELLINGS[character] ?? '',
+    );
 }
 
 /** Prefixes `digits` with their count, so that code unit order is numeric order. */
