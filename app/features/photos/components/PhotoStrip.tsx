@@ -1,18 +1,18 @@
 import { type ReactNode, useRef } from 'react';
-import type { FlatList } from 'react-native-gesture-handler';
-import { SourceButtons } from '@app/features/photos/components/SourceButtons';
-import type { DraftPhoto } from '@app/features/photos/draft';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { Card, useDialogs } from '@app/components';
 import { PermissionNotice } from '@app/features/photos/components/PermissionNotice';
+import { SourceButtons } from '@app/features/photos/components/SourceButtons';
 import {
   PhotoTile,
   PreparingTile,
 } from '@app/features/photos/components/StripTiles';
+import type { DraftPhoto } from '@app/features/photos/draft';
 import type { PhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { usePhotoPicker } from '@app/features/photos/hooks/usePhotoPicker';
 import { useServices } from '@app/services';

@@ -1,4 +1,5 @@
 import { draftItemCreate } from '@data/edits/drafts';
+import { getItem } from '@data/shards';
 import { PhotoTestDevice } from '@dev/testing/photos';
 import {
   createErrorResponse,
@@ -6,7 +7,6 @@ import {
   PEAS_ID,
   SOUP_ID,
 } from '@dev/testing/sync';
-import { getItem } from '@data/shards';
 
 const FIRST_RETRY_MS = 1000;
 const UNAVAILABLE = createErrorResponse(503, 'unavailable');
