@@ -22,12 +22,13 @@ func (set idSet) addReference(id uuid.NullUUID) {
 	}
 }
 
-// queryByIDs runs a query whose only parameter is ids. It makes no round trip for an empty set.
-func queryByIDs[Row any](tx *gorm.DB, query string, ids idSet) (rows []*Row, err error) {
+// queryByIDs runs a query whose first parameter is ids. It makes no round trip for an empty set.
+func queryByIDs[Row any](tx *gorm.DB, query string, ids idSet, otherParameters ...any) (rows []*Row, err error) {
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	err = tx.Raw(query, catalog.IDArray(slices.Collect(maps.Keys(ids)))).Scan(&rows).Error
+	parameters := append([]any{catalog.IDArray(slices.Collect(maps.Keys(ids)))}, otherParameters...)
+	err = tx.Raw(query, parameters...).Scan(&rows).Error
 	return rows, err
 }
 
@@ -40,7 +41,7 @@ type loader struct {
 	ids   map[contract.EntityType]idSet
 }
 
-// loadState reads the rows that edits name, and the ancestors of each container among them. Its
+// loadState reads the rows that edits name, and the ancestors that the merge can reach. Its
 // cost does not depend on the size of the collection.
 func loadState(tx *gorm.DB, state *merge.State, edits []edit.Edit) error {
 	l := loader{tx: tx, state: state, edits: edits, ids: collectIDs(edits)}
@@ -115,15 +116,18 @@ func (l loader) loadContainers() error {
 	return l.loadWithAncestors(l.ids[contract.EntityTypeContainer])
 }
 
-// loadWithAncestors uses OFFSET 0 to keep each recursion step an index lookup.
+// loadWithAncestors stops at the nearest live container unless a container is edited, which can
+// need the cycle check. OFFSET 0 keeps each recursion step an index lookup.
 func (l loader) loadWithAncestors(containerIDs idSet) error {
+	editsContainer := slices.ContainsFunc(l.edits, func(e edit.Edit) bool { return e.EntityType == contract.EntityTypeContainer })
 	containers, err := queryByIDs[catalog.Container](l.tx, `
 		WITH RECURSIVE path AS (
 			SELECT * FROM containers WHERE id = ANY(?)
 			UNION
 			SELECT parent.* FROM path, LATERAL (SELECT * FROM containers WHERE id = path.parent_id OFFSET 0) parent
+			WHERE ? OR path.deleted_at IS NOT NULL
 		)
-		SELECT * FROM path`, containerIDs)
+		SELECT * FROM path`, containerIDs, editsContainer)
 	for _, container := range containers {
 		if l.admitRow(container.ID, container.CollectionID) && l.state.Containers[container.ID] == nil {
 			l.state.Containers[container.ID] = container

@@ -17,7 +17,8 @@ type State struct {
 	AuthorID   uuid.UUID
 	Now        time.Time
 
-	// Containers includes every ancestor of each container that it includes.
+	// Containers includes the parent of each deleted container that it includes. When the sequence
+	// edits a container, it includes every ancestor.
 	Containers map[uuid.UUID]*catalog.Container
 	Fields     map[uuid.UUID]*catalog.Field
 	Items      map[uuid.UUID]*catalog.Item

@@ -56,6 +56,33 @@ export function TimelineScreen<Entry extends { id: string }>({
   const dates = entries?.map(entry => getLocalDate(getTime(entry))) ?? [];
   const isStale = Boolean(query.error) || !isOnline;
 
+  function renderHeader(): ReactNode {
+    return (
+      <>
+        {introduction !== undefined && (
+          <Text
+            variant="callout"
+            color="secondaryText"
+            style={styles.introduction}
+          >
+            {introduction}
+          </Text>
+        )}
+        {isStale && (
+          <Banner
+            icon="cloud-off-outline"
+            message="This list may be out of date."
+            action={{
+              title: 'Retry',
+              isBusy: refreshProps.refreshing,
+              onPress: refreshProps.onRefresh,
+            }}
+          />
+        )}
+      </>
+    );
+  }
+
   function renderEmptyList(): ReactNode {
     if (query.error) {
       return (
@@ -87,32 +114,7 @@ export function TimelineScreen<Entry extends { id: string }>({
     <ListScreen
       title={title}
       titleMode="large"
-      header={
-        dates.length > 0 &&
-        introduction !== undefined && (
-          <Text
-            variant="callout"
-            color="secondaryText"
-            style={styles.introduction}
-          >
-            {introduction}
-          </Text>
-        )
-      }
-      pinnedHeader={
-        dates.length > 0 &&
-        isStale && (
-          <Banner
-            icon="cloud-off-outline"
-            message="This list may be out of date."
-            action={{
-              title: 'Retry',
-              isBusy: refreshProps.refreshing,
-              onPress: refreshProps.onRefresh,
-            }}
-          />
-        )
-      }
+      header={dates.length > 0 && renderHeader()}
       list={{
         ...refreshProps,
         data: entries,

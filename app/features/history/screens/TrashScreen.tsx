@@ -62,7 +62,7 @@ function TrashList({ collection }: { collection: Collection }): ReactNode {
   return (
     <TimelineScreen
       title={TITLE}
-      introduction="Deleted things stay here for 30 days. A container comes back with everything that was deleted with it."
+      introduction="Deleted things stay here for 30 days. Containers come back with their contents."
       query={query}
       entries={query.data?.pages
         .flatMap(page => page.entries)
@@ -80,7 +80,7 @@ function TrashList({ collection }: { collection: Collection }): ReactNode {
           icon="trash-can-outline"
           tint="gray"
           title="Trash is empty"
-          message="Items and containers that you delete stay here for 30 days, in case you need them back."
+          message="Deleted items and containers stay here for 30 days."
         />
       }
       offlineMessage="Trash needs a connection."
