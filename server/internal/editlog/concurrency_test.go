@@ -52,7 +52,7 @@ func TestIncrementSentToTwoInstancesAtOnceCountsOnce(t *testing.T) {
 	require.NoError(t, lock.Commit().Error)
 
 	assert.Equal(t, waitForFirst(), waitForSecond())
-	assert.Equal(t, 1.0, owner.PullValue(itemID, fieldID))
+	assert.EqualValues(t, 1, owner.PullValue(itemID, fieldID))
 }
 
 func TestWriterWhoIsDemotedWhileWaitingForTheLockCannotWrite(t *testing.T) {

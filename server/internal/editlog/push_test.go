@@ -89,7 +89,7 @@ func TestRepeatedPushReturnsTheRecordedResultsAndChangesNothing(t *testing.T) {
 	second := owner.Push(edits...)
 
 	assert.Equal(t, first.Results, second.Results)
-	assert.Equal(t, 1.0, owner.PullValue(itemID, fieldID))
+	assert.EqualValues(t, 1, owner.PullValue(itemID, fieldID))
 }
 
 func TestEditListedTwiceInOnePushAppliesOnce(t *testing.T) {
@@ -99,7 +99,7 @@ func TestEditListedTwiceInOnePushAppliesOnce(t *testing.T) {
 
 	owner.Apply(increment, increment)
 
-	assert.Equal(t, 1.0, owner.PullValue(itemID, fieldID))
+	assert.EqualValues(t, 1, owner.PullValue(itemID, fieldID))
 }
 
 func TestRejectedEditStaysRejectedAfterItsCauseIsGone(t *testing.T) {

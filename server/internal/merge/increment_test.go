@@ -1,6 +1,7 @@
 package merge_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/google/uuid"
@@ -30,8 +31,9 @@ func (c counter) newUpdate(value any, timestamp int64) apitest.Edit {
 	return apitest.NewItemUpdate(c.itemID, JSON{apitest.ValueKey(c.fieldID): value}).WithTimestamp(timestamp)
 }
 
-func (c counter) pullCount() any {
-	return c.PullValue(c.itemID, c.fieldID)
+// pullCount returns the shortest decimal form of the count, so that tests compare it exactly.
+func (c counter) pullCount() string {
+	return fmt.Sprint(c.PullValue(c.itemID, c.fieldID))
 }
 
 func TestConcurrentDecrementsBothCount(t *testing.T) {
@@ -40,7 +42,7 @@ func TestConcurrentDecrementsBothCount(t *testing.T) {
 	count.Apply(count.newIncrement(-1, 2000))
 	count.Apply(count.newIncrement(-1, 1000))
 
-	assert.Equal(t, 3.0, count.pullCount())
+	assert.Equal(t, "3", count.pullCount())
 }
 
 func TestIncrementUsesExactDecimals(t *testing.T) {
@@ -48,7 +50,7 @@ func TestIncrementUsesExactDecimals(t *testing.T) {
 
 	count.Apply(count.newIncrement(-1, 1000))
 
-	assert.Equal(t, 0.1, count.pullCount())
+	assert.Equal(t, "0.1", count.pullCount())
 }
 
 func TestEmptyCountIsZero(t *testing.T) {
@@ -56,7 +58,7 @@ func TestEmptyCountIsZero(t *testing.T) {
 
 	count.Apply(count.newIncrement(2, 1000))
 
-	assert.Equal(t, 2.0, count.pullCount())
+	assert.Equal(t, "2", count.pullCount())
 }
 
 func TestCountStopsAtZero(t *testing.T) {
@@ -64,7 +66,7 @@ func TestCountStopsAtZero(t *testing.T) {
 
 	count.Apply(count.newIncrement(-1, 1000), count.newIncrement(-1, 1001))
 
-	assert.Equal(t, 0.0, count.pullCount())
+	assert.Equal(t, "0", count.pullCount())
 }
 
 func TestIncrementIsDroppedAfterALaterUpdate(t *testing.T) {
@@ -73,7 +75,7 @@ func TestIncrementIsDroppedAfterALaterUpdate(t *testing.T) {
 	count.Apply(count.newUpdate(10, 2000))
 	count.Apply(count.newIncrement(-1, 1000))
 
-	assert.Equal(t, 10.0, count.pullCount())
+	assert.Equal(t, "10", count.pullCount())
 }
 
 func TestLateUpdateReplaysOnlyTheLaterIncrements(t *testing.T) {
@@ -82,7 +84,7 @@ func TestLateUpdateReplaysOnlyTheLaterIncrements(t *testing.T) {
 
 	count.Apply(count.newUpdate(10, 2000))
 
-	assert.Equal(t, 8.0, count.pullCount())
+	assert.Equal(t, "8", count.pullCount())
 }
 
 func TestLateUpdateReplaysAnIncrementOfTheSamePush(t *testing.T) {
@@ -90,7 +92,7 @@ func TestLateUpdateReplaysAnIncrementOfTheSamePush(t *testing.T) {
 
 	count.Apply(count.newIncrement(-2, 3000), count.newUpdate(10, 2000))
 
-	assert.Equal(t, 8.0, count.pullCount())
+	assert.Equal(t, "8", count.pullCount())
 }
 
 func TestLateUpdateReplaysADecrementThatStoppedAtZero(t *testing.T) {
@@ -99,7 +101,16 @@ func TestLateUpdateReplaysADecrementThatStoppedAtZero(t *testing.T) {
 
 	count.Apply(count.newUpdate(10, 2000))
 
-	assert.Equal(t, 9.0, count.pullCount())
+	assert.Equal(t, "9", count.pullCount())
+}
+
+func TestLateClearingReplaysIncrementsFromZero(t *testing.T) {
+	count := startCounter(t, 5)
+	count.Apply(count.newIncrement(2, 3000))
+
+	count.Apply(count.newUpdate(nil, 2000))
+
+	assert.Equal(t, "2", count.pullCount())
 }
 
 func TestIncrementOfATextFieldIsRejected(t *testing.T) {
