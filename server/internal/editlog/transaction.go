@@ -23,10 +23,9 @@ type transaction struct {
 	authorID uuid.UUID
 	access   collection.Access
 	now      time.Time
-	// records holds the stored records of the submitted IDs, and newRecords.
-	records    map[uuid.UUID]*Record
-	newRecords []*Record
-	// ledBatchIDs holds the batches that have a record with LeadsBatch in newRecords.
+	// records holds the stored and the new records of the submitted IDs.
+	records map[uuid.UUID]*Record
+	// ledBatchIDs holds the batches that have a new record with LeadsBatch.
 	ledBatchIDs map[uuid.UUID]bool
 }
 
@@ -44,7 +43,8 @@ func applySubmissions(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, s
 	if t.access, err = collection.GetAccess(tx, locked.ID, authorID); err != nil {
 		return err
 	}
-	for _, sequence := range splitAtCascades(t.selectMergeable(submissions)) {
+	mergeable, rejectedRecords := t.admitSubmissions(submissions)
+	for _, sequence := range splitAtCascades(mergeable) {
 		if err := t.mergeSequence(sequence); err != nil {
 			return err
 		}
@@ -54,13 +54,12 @@ func applySubmissions(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, s
 			submitted.result = record.Result
 		}
 	}
-	return insertRows(tx, t.newRecords)
+	return insertRows(tx, rejectedRecords)
 }
 
-// selectMergeable returns the new edits that are valid and permitted. It rejects the other new
-// edits, and adds a record for each new edit of a current or former member.
-func (t *transaction) selectMergeable(submissions []*submission) []edit.Edit {
-	var mergeable []edit.Edit
+// admitSubmissions adds a record for each new edit of a current or former member. It returns the
+// edits among them that are valid and permitted, and the records of the others.
+func (t *transaction) admitSubmissions(submissions []*submission) (mergeable []edit.Edit, rejectedRecords []*Record) {
 	wasEverMember := t.access.Role != collection.NoRole || t.access.IsFormerMember
 	for _, submitted := range submissions {
 		rejection, _ := errors.AsType[*apierror.Error](t.access.Require(submitted.GetRequiredRole()))
@@ -72,17 +71,17 @@ func (t *transaction) selectMergeable(submissions []*submission) []edit.Edit {
 		record := t.addRecord(submitted.ID)
 		if rejection = cmp.Or(rejection, submitted.invalidity); rejection != nil {
 			record.Result = newRejectedResult(submitted.RawID, rejection)
+			rejectedRecords = append(rejectedRecords, record)
 			continue
 		}
 		mergeable = append(mergeable, submitted.Edit)
 	}
-	return mergeable
+	return mergeable, rejectedRecords
 }
 
 func (t *transaction) addRecord(editID uuid.UUID) *Record {
 	record := &Record{CollectionID: t.locked.ID, ID: editID, AuthorID: catalog.Reference(t.authorID), CreatedAt: t.now}
 	t.records[editID] = record
-	t.newRecords = append(t.newRecords, record)
 	return record
 }
 
@@ -102,15 +101,18 @@ func splitAtCascades(edits []edit.Edit) [][]edit.Edit {
 	return sequences
 }
 
-// mergeSequence loads the rows that edits touch, merges in memory and writes in batches.
+// mergeSequence loads the rows that edits touch, merges in memory and writes in batches. It
+// also writes the records, because a later sequence can have to replay their increments.
 func (t *transaction) mergeSequence(edits []edit.Edit) error {
 	initialVersion := t.locked.Version
 	state := merge.NewState(t.locked, t.authorID, t.now)
 	if err := loadState(t.tx, state, edits); err != nil {
 		return err
 	}
-	for _, e := range edits {
+	records := make([]*Record, len(edits))
+	for index, e := range edits {
 		record := t.records[e.ID]
+		records[index] = record
 		outcome, rejection := state.Apply(e)
 		if rejection != nil {
 			record.Result = newRejectedResult(e.RawID, rejection)
@@ -121,7 +123,10 @@ func (t *transaction) mergeSequence(edits []edit.Edit) error {
 			t.addActivity(record, e, outcome)
 		}
 	}
-	return saveState(t.tx, state, initialVersion)
+	if err := saveState(t.tx, state, initialVersion); err != nil {
+		return err
+	}
+	return insertRows(t.tx, records)
 }
 
 func (t *transaction) addActivity(record *Record, e edit.Edit, outcome merge.Outcome) {

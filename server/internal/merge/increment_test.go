@@ -95,6 +95,15 @@ func TestLateUpdateReplaysAnIncrementOfTheSamePush(t *testing.T) {
 	assert.Equal(t, "8", count.pullCount())
 }
 
+func TestLateUpdateReplaysAnIncrementFromBeforeAContainerDeletion(t *testing.T) {
+	count := startCounter(t, 5)
+	deletion := apitest.NewContainerDeletion(count.CreateContainer("Drawer", nil), "recursive")
+
+	count.Apply(count.newIncrement(-2, 3000), deletion, count.newUpdate(10, 2000))
+
+	assert.Equal(t, "8", count.pullCount())
+}
+
 func TestLateUpdateReplaysADecrementThatStoppedAtZero(t *testing.T) {
 	count := startCounter(t, 0)
 	count.Apply(count.newIncrement(-1, 3000))
