@@ -24,7 +24,7 @@ const VERBS: Record<Operation, string> = {
   update: 'Change',
   delete: 'Delete',
   restore: 'Restore',
-  increment: 'Change the count of',
+  increment: 'Change',
 };
 
 const REASONS: Partial<Record<Rejection['code'], string>> = {
@@ -96,7 +96,8 @@ export function describeRejection(
   locale: string,
 ): RejectionDescription {
   const { collectionName, entityName, namesById = {} } = labels ?? {};
-  const action = `${VERBS[draft.operation]} ${draft.entityType}`;
+  const noun = draft.operation === 'increment' ? 'count' : draft.entityType;
+  const action = `${VERBS[draft.operation]} ${noun}`;
   return {
     title: entityName || action,
     subtitle: [entityName && action, collectionName]
