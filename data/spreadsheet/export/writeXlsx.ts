@@ -22,8 +22,8 @@ import {
 /** Excel has no dates before 1900, and counts a 29 February 1900 that did not exist. */
 const FIRST_EXCEL_DATE = '1900-03-01';
 /** Markup, the characters that XML forbids or normalizes, and text that looks like their `_xHHHH_` escape. */
- 
 const ESCAPED_CHARACTER =
+  // eslint-disable-next-line no-control-regex -- It finds the control characters to escape.
   /[&<>\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4})/g;
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
