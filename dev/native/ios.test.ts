@@ -19,6 +19,7 @@ function listBuildSettingValues(name: string): string[] {
 
 const info = readPlist('Info.plist');
 const appDelegate = readProjectFile('ios/Stowbook/AppDelegate.swift');
+const sceneDelegate = readProjectFile('ios/Stowbook/SceneDelegate.swift');
 
 test.each([
   ['PRODUCT_BUNDLE_IDENTIFIER', 'app.stowbook'],
@@ -43,6 +44,7 @@ test('only the camera and the photo library have usage descriptions', () => {
 
   expect(Object.fromEntries(descriptions)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('camera'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('Save Image'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('photos'),
   });
 });
@@ -50,6 +52,22 @@ test('only the camera and the photo library have usage descriptions', () => {
 test('the camera permission handler is compiled in', () => {
   expect(readProjectFile('ios/Podfile')).toContain(
     "setup_permissions(['Camera'])",
+  );
+});
+
+test('the scene manifest names the scene delegate', () => {
+  expect(info.UIApplicationSceneManifest).toMatchObject({
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [
+        { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+      ],
+    },
+  });
+});
+
+test('the scene delegate is compiled in', () => {
+  expect(readProjectFile('ios/Stowbook.xcodeproj/project.pbxproj')).toContain(
+    '/* SceneDelegate.swift in Sources */,',
   );
 });
 
@@ -61,7 +79,7 @@ test('stowbook links reach React Native', () => {
   expect(info.CFBundleURLTypes).toMatchObject([
     { CFBundleURLSchemes: ['stowbook'] },
   ]);
-  expect(appDelegate).toContain('RCTLinkingManager.application(');
+  expect(sceneDelegate).toContain('RCTLinkingManager.application(');
 });
 
 test('plain HTTP is allowed only on the local network', () => {
