@@ -28,13 +28,13 @@ func readArchive(file []byte) (*contents, error) {
 	return readContents(opened)
 }
 
-func requireRefusal(t *testing.T, file []byte, code contract.ErrorCode) *apierror.Error {
+func requireRefusal(t *testing.T, file []byte, code contract.ErrorCode) apierror.Error {
 	t.Helper()
 	_, err := readArchive(file)
 	refusal, ok := errors.AsType[*apierror.Error](err)
 	require.True(t, ok, "error: %v", err)
 	require.Equal(t, code, refusal.Code)
-	return refusal
+	return *refusal
 }
 
 // declareSize returns the fixture with an entry whose header declares size instead of its real size.

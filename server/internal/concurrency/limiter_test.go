@@ -19,7 +19,7 @@ func TestOneUserCannotTakeTheWholeCapacity(t *testing.T) {
 	limiter, userID := NewLimiter(2, 1), uuid.New()
 	require.NoError(t, limiter.Acquire(userID))
 
-	assert.Error(t, limiter.Acquire(userID))
+	require.Error(t, limiter.Acquire(userID))
 	assert.NoError(t, limiter.Acquire(uuid.New()))
 }
 

@@ -60,10 +60,11 @@ func NewOutbox(db *gorm.DB, sender *Sender, jobs *worker.Worker, key []byte, ret
 
 // Add stores message in tx. It is discarded if it cannot be delivered within lifetime.
 func (o *Outbox) Add(tx *gorm.DB, message Message, lifetime time.Duration) error {
+	encryptedBody := o.cipher.Seal(nil, nil, []byte(message.Body), nil) //nolint:gosec // This AEAD generates a random nonce itself.
 	return tx.Exec(`
 		INSERT INTO mail_outbox (recipient, subject, encrypted_body, expires_at)
 		VALUES (?, ?, ?, now() + make_interval(secs => ?))`,
-		message.Recipient, message.Subject, o.cipher.Seal(nil, nil, []byte(message.Body), nil), lifetime.Seconds()).Error
+		message.Recipient, message.Subject, encryptedBody, lifetime.Seconds()).Error
 }
 
 // TriggerDelivery starts the delivery job. Call it after the transaction of Add commits.

@@ -63,7 +63,7 @@ func startSeaweedFS(t *testing.T) string {
 	}
 
 	var output bytes.Buffer
-	command := exec.CommandContext(t.Context(), "weed", arguments...) //nolint:gosec // The test builds every argument.
+	command := exec.CommandContext(t.Context(), "weed", arguments...)
 	command.Dir, command.Stdout, command.Stderr = directory, &output, &output
 	require.NoError(t, command.Start(), "this test needs SeaweedFS's weed command on PATH")
 	t.Cleanup(func() {

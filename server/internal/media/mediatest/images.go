@@ -39,7 +39,7 @@ func DrawQuadrants(width, height int, colors [4]color.NRGBA) *image.NRGBA {
 
 // DrawNoise returns a gradient whose channels vary randomly by up to amplitude.
 func DrawNoise(width, height, amplitude int) *image.NRGBA {
-	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // A fixed seed makes the fixture repeatable.
+	random := rand.New(rand.NewPCG(1, 1)) // A fixed seed makes the fixture repeatable.
 	addNoise := func(level int) uint8 { return uint8((level + random.IntN(amplitude)) & 0xff) }
 	img := image.NewNRGBA(image.Rect(0, 0, width, height))
 	for y := range height {
@@ -137,8 +137,9 @@ func BuildEXIF(t testing.TB, order binary.ByteOrder, orientation uint16) []byte 
 func DeclareDimensions(t testing.TB, width, height uint16) []byte {
 	t.Helper()
 	file := NewJPEG(t, 16, 16)
-	frameHeader := file[bytes.Index(file, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, isFound := bytes.Cut(file, []byte{0xff, 0xc0})
+	require.True(t, isFound)
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return file
 }
