@@ -13,10 +13,11 @@ const selectItemActions = `
 	LIMIT @limit`
 
 // inBatch matches the edits of the batch that the edit named leader begins. A batch ID is the
-// client's choice, so only one author's edits in one collection share a batch.
+// client's choice, so only one author's edits in one collection share a batch. No index serves
+// the row comparison, which keeps the planner on the batch's index while its statistics are stale.
 const inBatch = `
-	batch_id = leader.batch_id AND collection_id = leader.collection_id
-	AND author_id IS NOT DISTINCT FROM leader.author_id`
+	batch_id = leader.batch_id
+	AND (collection_id, author_id) IS NOT DISTINCT FROM (leader.collection_id, leader.author_id)`
 
 const inAction = inBatch + `
 	AND entity_type = action.entity_type AND operation = action.operation AND version >= action.first_version`
