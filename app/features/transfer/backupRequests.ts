@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError, createApiError } from '@app/api/errors';
+import { parseJson } from '@app/api/parseJson';
 import type { ErrorCode } from '@app/api/types';
 import type {
   PickedDocument,
@@ -31,14 +32,6 @@ function throwUnreachable(): never {
 
 function createStatusError(status: number): ApiError {
   return new ApiError(CODES_BY_STATUS[status] ?? 'unavailable', status);
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 export async function downloadBackup(

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormRequest } from '@app/api/createFormRequest';
 import { getErrorText } from '@app/api/errors';
 import { Card, EditorScreen, useEditor } from '@app/components';
 import { PasswordRow } from '@app/features/auth/components/PasswordRow';
-import { createFormRequest } from '@app/features/auth/createFormRequest';
 import { useCurrentUser, useSession } from '@app/features/session/hooks';
 import { useShowNotice } from '@app/features/sync/hooks';
 import {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormRequest } from '@app/api/createFormRequest';
 import { getErrorText } from '@app/api/errors';
 import type { Schemas } from '@app/api/types';
 import { Button, ButtonStack, Card, FormInputRow } from '@app/components';
@@ -10,7 +11,6 @@ import { useSubmission } from '@app/hooks/useSubmission';
 import { codeSchema } from '@data/schemas/account';
 
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../api';
-import { createFormRequest } from '../createFormRequest';
 import { RetryBanner } from './RetryBanner';
 
 interface CodeFormProps {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormRequest } from '@app/api/createFormRequest';
 import { getErrorText } from '@app/api/errors';
 import { Button, ButtonStack, Card, FormInputRow } from '@app/components';
 import { useUpdateAccountMutation } from '@app/features/account/api';
@@ -12,7 +13,6 @@ import { displayNameSchema } from '@data/schemas/account';
 
 import { AuthScreen } from '../components/AuthScreen';
 import { RetryBanner } from '../components/RetryBanner';
-import { createFormRequest } from '../createFormRequest';
 import { NAME_INPUT_PROPS } from '../inputProps';
 
 const formSchema = z.object({ displayName: displayNameSchema });

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { createFormRequest } from '@app/api/createFormRequest';
 import { getErrorText } from '@app/api/errors';
 import {
   Banner,
@@ -24,7 +25,6 @@ import { useRequestCodeMutation, useSignInMutation } from '../api';
 import { AuthScreen } from '../components/AuthScreen';
 import { PasswordRow } from '../components/PasswordRow';
 import { RetryBanner } from '../components/RetryBanner';
-import { createFormRequest } from '../createFormRequest';
 import { EMAIL_INPUT_PROPS } from '../inputProps';
 
 const formSchema = z.object({

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormRequest } from '@app/api/createFormRequest';
 import { getErrorText } from '@app/api/errors';
 import { Button, ButtonStack, Card, FormInputRow } from '@app/components';
 import { useSession } from '@app/features/session/hooks';
@@ -18,7 +19,6 @@ import { useSignUpMutation } from '../api';
 import { AuthScreen } from '../components/AuthScreen';
 import { PasswordRow } from '../components/PasswordRow';
 import { RetryBanner } from '../components/RetryBanner';
-import { createFormRequest } from '../createFormRequest';
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from '../inputProps';
 
 const formSchema = z.object({

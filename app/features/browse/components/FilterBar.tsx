@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup, useDialogs } from '@app/components';
 import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
+import { useSheet } from '@app/hooks/useSheet';
 import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
 import { listFields } from '@data/fields';
@@ -10,7 +11,6 @@ import type { ItemFilter } from '@data/filters';
 import type { CollectionContent, Field, Item } from '@data/model';
 import { countTags } from '@data/tags';
 
-import { useSheet } from '../hooks/useSheet';
 import { describeFilter } from '../itemText';
 import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';
 import { TagFilterSheet } from './TagFilterSheet';

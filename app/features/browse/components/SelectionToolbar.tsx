@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text, useDialogs } from '@app/components';
 import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
+import { useSheet } from '@app/hooks/useSheet';
 import { useServices } from '@app/services';
 import { createStylesHook, metrics } from '@app/theme';
 import { listFields } from '@data/fields';
@@ -12,7 +13,6 @@ import { formatCount } from '@data/numbers';
 
 import { useBulkSave } from '../hooks/useBulkSave';
 import type { ItemActions } from '../hooks/useItemActions';
-import { useSheet } from '../hooks/useSheet';
 import type { BulkSheetProps } from './bulkSheetProps';
 import { BulkTagSheet } from './BulkTagSheet';
 import { BulkValueSheet } from './BulkValueSheet';

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { type MenuAction, useDialogs } from '@app/components';
 import { useGetCollectionContent } from '@app/features/sync/hooks';
+import { useSheet } from '@app/hooks/useSheet';
 import { useServices } from '@app/services';
 import { draftContainerDelete, draftContainerUpdate } from '@data/edits/drafts';
 import type { DeleteMode } from '@data/edits/types';
@@ -14,7 +15,6 @@ import { getNextSortIndex, isWithin, listDescendants } from '@data/tree';
 
 import { ContainerPicker } from '../components/ContainerPicker';
 import { useSaveAction } from './useSaveAction';
-import { useSheet } from './useSheet';
 
 export interface ContainerActions {
   /** The entries that rename, annotate, move and delete `container`. `onDelete` runs just before a deletion. */

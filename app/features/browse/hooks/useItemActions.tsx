@@ -6,6 +6,7 @@ import {
   useGetCollectionContent,
   useSaveEdits,
 } from '@app/features/sync/hooks';
+import { useSheet } from '@app/hooks/useSheet';
 import { useServices } from '@app/services';
 import { draftItemsDelete, draftItemsMove } from '@data/edits/bulkDrafts';
 import { draftItemUpdate } from '@data/edits/drafts';
@@ -16,7 +17,6 @@ import { itemNameSchema } from '@data/schemas/item';
 import { ContainerPicker } from '../components/ContainerPicker';
 import { describeItems } from '../itemText';
 import { useBulkSave } from './useBulkSave';
-import { useSheet } from './useSheet';
 
 export interface ItemActions {
   /** Asks for the destination. `onMoved` is called once the move is stored. */

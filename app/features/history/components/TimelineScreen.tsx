@@ -9,9 +9,9 @@ import {
   SkeletonRows,
   Text,
 } from '@app/components';
-import { RequestErrorState } from '@app/features/sharing/components/RequestErrorState';
-import { usePullToRefresh } from '@app/features/sharing/hooks/usePullToRefresh';
+import { RequestErrorState } from '@app/features/sync/components/RequestErrorState';
 import { useIsOnline } from '@app/features/sync/hooks';
+import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import { useToday } from '@app/hooks/useToday';
 import { metrics } from '@app/theme';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Overlay } from '@app/components';
-import { useSheet } from '@app/features/browse/hooks/useSheet';
+import { useSheet } from '@app/hooks/useSheet';
 
 import { ScannerPanel } from '../components/ScannerPanel';
 

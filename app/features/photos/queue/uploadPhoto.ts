@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError, type ApiErrorCode, createApiError } from '@app/api/errors';
+import { parseJson } from '@app/api/parseJson';
 import type { PhotoContext } from '@app/features/photos/queue/context';
 import {
   type QueuedPhoto,
@@ -27,14 +28,6 @@ const uploadedPhotoSchema = z.object({
   version: z.number(),
   order: z.number(),
 });
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 function parseResponse({ status, body }: UploadResponse): UploadResult {
   // A reverse proxy sends this status with a body of its own.

@@ -12,6 +12,9 @@ import {
   Text,
 } from '@app/components';
 import { CoverTile } from '@app/features/photos/components';
+import { RequestErrorState } from '@app/features/sync/components/RequestErrorState';
+import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
+import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
@@ -20,9 +23,6 @@ import { LIMITS } from '@data/limits';
 import { formatQuantity } from '@data/numbers';
 
 import { useExploreCollectionsInfiniteQuery } from '../api';
-import { RequestErrorState } from '../components/RequestErrorState';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 const SEARCH_DELAY_MS = 200;
 const COVER_SIZE = 64;

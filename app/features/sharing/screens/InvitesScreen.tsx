@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { EmptyState, Screen, SkeletonRows } from '@app/components';
 import { CodeForm } from '@app/features/auth/components/CodeForm';
 import { useCurrentUser, useSession } from '@app/features/session/hooks';
+import { RequestErrorState } from '@app/features/sync/components/RequestErrorState';
+import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 
 import { InviteCard } from '../components/InviteCard';
-import { RequestErrorState } from '../components/RequestErrorState';
 import { useInvites } from '../hooks/useInvites';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 export function InvitesScreen(): ReactNode {
   const user = useCurrentUser();

@@ -14,11 +14,13 @@ import {
 import { Avatar } from '@app/features/account/components/Avatar';
 import { EMAIL_INPUT_PROPS } from '@app/features/auth/inputProps';
 import { useCurrentUser } from '@app/features/session/hooks';
+import { RequestErrorState } from '@app/features/sync/components/RequestErrorState';
 import {
   useCollections,
   useIsOnline,
   useShowNotice,
 } from '@app/features/sync/hooks';
+import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
 import type { Collection } from '@data/model';
@@ -29,9 +31,7 @@ import { emailSchema } from '@data/schemas/account';
 import { useCreateInviteMutation, useListMembersQuery } from '../api';
 import { NewReaderBanner } from '../components/NewReaderBanner';
 import { PendingInvitesCard } from '../components/PendingInvitesCard';
-import { RequestErrorState } from '../components/RequestErrorState';
 import { useMemberMenu } from '../hooks/useMemberMenu';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   const collection = useCollections().find(
