@@ -1,5 +1,5 @@
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { metrics } from '@app/theme';
 
@@ -42,6 +42,12 @@ export function InputRow({
   useCardError(error);
   const isStacked = layout === 'stacked';
   const labelColor = isStacked ? 'secondaryText' : 'text';
+  // On Android, a right-aligned single-line input stops a swipe that starts on it from scrolling the form.
+  const wrappingProps: TextInputProps | false = !isStacked &&
+    Platform.OS === 'android' && {
+      multiline: true,
+      submitBehavior: inputProps.submitBehavior ?? 'blurAndSubmit',
+    };
 
   return (
     <RowBody style={Boolean(accessory) && styles.rowWithAccessory}>
@@ -72,6 +78,7 @@ export function InputRow({
           accessibilityHint={error}
           scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
+          {...wrappingProps}
           style={isStacked ? styles.stackedInput : styles.inlineInput}
         />
       </Pressable>
