@@ -1,12 +1,13 @@
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useServices } from '@app/services';
 import { createStylesHook, metrics } from '@app/theme';
-import { formatDate, parseDate } from '@data/dates';
+import { formatDate, parseDate, toCalendarDate } from '@data/dates';
 
 import { IconButton } from '../Button';
 import { InputRow, type InputRowProps } from '../InputRow';
+import { ActionRow } from '../Row';
 import { Text } from '../Text';
 import type { TextInputHandle } from '../TextInput';
 import { Touchable } from '../Touchable';
@@ -31,7 +32,7 @@ export function DateRow({
   ...rowProps
 }: DateRowProps): ReactNode {
   const styles = useStyles();
-  const { DatePicker, locale } = useServices();
+  const { clock, DatePicker, locale } = useServices();
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(
     ref,
@@ -44,10 +45,17 @@ export function DateRow({
   const isInvalid = date === null && value.trim() !== '';
   const showsText = isFocused || isInvalid;
   const dateText = date === null ? 'Choose a date' : formatDate(date);
+  // The calendar of iOS opens with today selected, and ignores a tap on the selected day.
+  const offersToday = isPickerOpen && date === null && Platform.OS === 'ios';
 
   function togglePicker(): void {
     Keyboard.dismiss();
     setIsPickerOpen(isOpen => !isOpen);
+  }
+
+  function selectToday(): void {
+    rowProps.onChangeText(toCalendarDate(clock.now()));
+    setIsPickerOpen(false);
   }
 
   const accessory = showsText ? (
@@ -112,6 +120,7 @@ export function DateRow({
           onClose={() => setIsPickerOpen(false)}
         />
       )}
+      {offersToday && <ActionRow title="Today" onPress={selectToday} />}
     </>
   );
 }
