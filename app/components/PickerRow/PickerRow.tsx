@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.01,
   },
 });
