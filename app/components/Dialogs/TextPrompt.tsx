@@ -1,10 +1,16 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useSubmission } from '@app/hooks/useSubmission';
+import { useServices } from '@app/services';
 import { createStylesHook, metrics } from '@app/theme';
 
 import { InlineError } from '../InlineError';
-import { TextInput, type TextInputProps } from '../TextInput';
+import {
+  TextInput,
+  type TextInputHandle,
+  type TextInputProps,
+} from '../TextInput';
 import type { ConfirmationOptions } from './Confirmation';
 import { Dialog } from './Dialog';
 
@@ -21,6 +27,9 @@ export interface PromptOptions extends ConfirmationOptions {
   describeError?: (error: unknown) => string;
 }
 
+/** Android shows no keyboard for an input that is focused before the dialog's window is. */
+export const ANDROID_FOCUS_DELAY_MS = 250;
+
 export function TextPrompt({
   label,
   initialValue = '',
@@ -34,9 +43,22 @@ export function TextPrompt({
   ...dialogProps
 }: PromptOptions & { onClose: () => void }): ReactNode {
   const styles = useStyles();
+  const { clock } = useServices();
+  const inputRef = useRef<TextInputHandle>(null);
   const [value, setValue] = useState(initialValue);
   const [validationError, setValidationError] = useState<string>();
   const submission = useSubmission(describeError);
+  const isFocusDelayed = Platform.OS === 'android';
+
+  useEffect(() => {
+    if (!isFocusDelayed) {
+      return undefined;
+    }
+    return clock.setTimeout(
+      () => inputRef.current?.focus(),
+      ANDROID_FOCUS_DELAY_MS,
+    );
+  }, [clock, isFocusDelayed]);
 
   function submitValue(): void {
     const error = validate?.(value);
@@ -61,7 +83,8 @@ export function TextPrompt({
       onCancel={onClose}
     >
       <TextInput
-        autoFocus
+        ref={inputRef}
+        autoFocus={!isFocusDelayed}
         selectTextOnFocus
         aria-label={label}
         placeholder={label}
