@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import type { Item } from '@data/model';
@@ -19,6 +19,7 @@ export interface Selection {
 
 /** In selection mode, Back ends the selection and stays on the screen. */
 export function useSelection(): Selection {
+  const navigation = useNavigation();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const actions = useMemo(
     (): SelectionActions => ({
@@ -35,6 +36,13 @@ export function useSelection(): Selection {
     }),
     [],
   );
-  usePreventRemove(selectedIds !== undefined, actions.endSelection);
+  usePreventRemove(selectedIds !== undefined, ({ data: { action } }) => {
+    // A covered screen must not block an action that pops past it.
+    if (navigation.isFocused()) {
+      actions.endSelection();
+    } else {
+      navigation.dispatch(action);
+    }
+  });
   return { selectedIds, actions };
 }
