@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Photo } from '@data/model';
 import { getItem } from '@data/shards';
@@ -50,6 +50,17 @@ test('discarding the editor keeps no photo and no file', async () => {
   );
   expect(await files.listFileNames(files.documentsUri)).toEqual([]);
   expect(app.runtime.store.getState().photoQueue).toEqual([]);
+});
+
+test('an unmount in the background keeps the file for the restored editor', async () => {
+  const app = await openEditor();
+  const { appState, files } = app.services;
+  await takePhoto(app);
+
+  await act(async () => appState.setForeground(false));
+  await screen.unmountAsync();
+
+  expect(await files.listFileNames(files.cacheUri)).toHaveLength(1);
 });
 
 test('the library fills the item up to ten photos', async () => {

@@ -55,14 +55,22 @@ export function usePhotoDraft(
   const preparation = useRef<Promise<unknown>>(Promise.resolve());
   const createdPhotos = useRef(restoredPhotos.filter(isNewPhoto));
 
-  useEffect(
-    () => () => {
-      void preparation.current.then(() =>
-        deleteTemporaryFiles(services, createdPhotos.current.splice(0)),
-      );
-    },
-    [services],
-  );
+  useEffect(() => {
+    const temporaryPhotos = createdPhotos.current;
+    let isForeground = true;
+    const unsubscribe = services.appState.subscribe(nextIsForeground => {
+      isForeground = nextIsForeground;
+    });
+    return () => {
+      unsubscribe();
+      // An unmount in the background means that Android destroyed the activity. The restored editor needs the files.
+      if (isForeground) {
+        void preparation.current.then(() =>
+          deleteTemporaryFiles(services, temporaryPhotos.splice(0)),
+        );
+      }
+    };
+  }, [services]);
 
   function replacePhotos(nextPhotos: readonly DraftPhoto[]): void {
     latestPhotos.current = nextPhotos;
