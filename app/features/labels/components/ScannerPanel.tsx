@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Bar, Button, CloseButton, EmptyState, Text } from '@app/components';
@@ -49,6 +49,7 @@ export function ScannerPanel({
 
   return (
     <DarkThemeScope>
+      <StatusBar barStyle="light-content" />
       <View
         style={[
           styles.panel,
