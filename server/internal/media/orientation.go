@@ -39,8 +39,7 @@ func applyOrientation(img image.Image, orientation int) image.Image {
 
 // parseOrientation returns the orientation in the first directory of tiff, or
 // orientationUpright when it is absent or damaged. It follows no other offset:
-// imaging's EXIF parser does, and so fails on damage elsewhere in the block and
-// never returns from a cycle of directories.
+// imaging's EXIF parser does, and so fails on damage elsewhere in the block.
 func parseOrientation(tiff []byte) int {
 	if len(tiff) < tiffHeaderBytes {
 		return orientationUpright
