@@ -44,3 +44,17 @@ test('"A to Z" restores the order by name', async () => {
 
   await waitFor(() => expect(listNames(app)).toEqual(['Attic', 'Garage']));
 });
+
+test('a failed save shows on the screen', async () => {
+  const app = await openOrder([
+    buildContainer('Attic', null, { sortIndex: 1 }),
+  ]);
+  await screen.findByText('Attic');
+  app.services.keyValueStorage.failures.failNext('setMany');
+
+  await pressControl('A to Z');
+
+  expect(
+    await screen.findByText(/Couldn't save on this device/),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { getErrorText } from '@app/api/errors';
 import {
+  Banner,
   BarButton,
   CardFooter,
   IconTile,
@@ -8,15 +10,17 @@ import {
   ScreenFrame,
 } from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
+import { useSaveEdits } from '@app/features/sync/hooks';
+import { useSubmission } from '@app/hooks/useSubmission';
 import type { ScreenProps } from '@app/navigation/types';
 import { metrics } from '@app/theme';
 import { draftContainerOrder } from '@data/edits/bulkDrafts';
 import { draftContainerUpdate } from '@data/edits/drafts';
+import type { EditDraft } from '@data/edits/types';
 import type { Container } from '@data/model';
 import { listChildren } from '@data/tree';
 
 import { CONTAINER_ICON } from '../containerIcon';
-import { useSaveAction } from '../hooks/useSaveAction';
 
 const TITLE = 'Reorder';
 
@@ -26,10 +30,15 @@ export function ContainerOrderScreen({
   route,
 }: ScreenProps<'ContainerOrder'>): ReactNode {
   const { collectionId, parentId } = route.params;
-  const saveAction = useSaveAction(collectionId);
+  const saveEdits = useSaveEdits();
+  const submission = useSubmission(getErrorText);
+
+  function saveOrder(drafts: readonly EditDraft[]): Promise<void> {
+    return submission.submit(() => saveEdits(collectionId, drafts));
+  }
 
   function restoreNameOrder(containers: readonly Container[]): void {
-    void saveAction(
+    void saveOrder(
       containers.flatMap(container =>
         draftContainerUpdate(container, { sortIndex: 0 }),
       ),
@@ -53,6 +62,15 @@ export function ContainerOrderScreen({
             isModal
             title={TITLE}
             maxWidth={metrics.editorMaxWidth}
+            pinnedHeader={
+              submission.error !== undefined && (
+                <Banner
+                  icon="alert-circle"
+                  tone="destructive"
+                  message={submission.error}
+                />
+              )
+            }
             leading={
               hasCustomOrder ? (
                 <BarButton
@@ -83,7 +101,7 @@ export function ContainerOrderScreen({
                   ),
                 })}
                 onReorder={reordered =>
-                  saveAction(draftContainerOrder(reordered))
+                  saveOrder(draftContainerOrder(reordered))
                 }
                 scrollBinding={scrollBinding}
                 footer={

@@ -30,9 +30,11 @@ export function DeleteItemCard({
   }
 
   async function deleteItem(): Promise<void> {
-    if (await actions.deleteItems([item])) {
-      editor.close(closeItemScreens);
+    // The editor covers the notice of a failure, so it must show one itself.
+    if (!(await actions.deleteItems([item]))) {
+      throw new Error(`The deletion of item ${item.id} was not stored.`);
     }
+    editor.close(closeItemScreens);
   }
 
   return (
