@@ -20,7 +20,7 @@ import { metrics } from '@app/theme';
 import type { CollectionContent, Container, Item } from '@data/model';
 import { formatPath } from '@data/paths';
 import { hasRole } from '@data/roles';
-import { sortItems } from '@data/sorting';
+import { createItemSorter } from '@data/sorting';
 
 import { GRID_GAP, useGridMetrics } from '../hooks/useGridMetrics';
 import { useItemActions } from '../hooks/useItemActions';
@@ -77,10 +77,11 @@ export function ItemListScreen({
   const columnCount = layout === 'grid' ? grid.columnCount : undefined;
   const isSelecting = canEdit && selectedIds !== undefined;
 
-  const sortedItems = useMemo(
-    () => sortItems(items, sort, fields),
-    [fields, items, sort],
+  const sortItems = useMemo(
+    () => createItemSorter(sort, fields),
+    [fields, sort],
   );
+  const sortedItems = useMemo(() => sortItems(items), [items, sortItems]);
   const entries = useMemo(
     () => buildListEntries(containers, sortedItems, columnCount),
     [columnCount, containers, sortedItems],
