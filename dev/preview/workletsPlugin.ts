@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -46,7 +46,10 @@ export function createWorkletsPlugin(cacheDirectory: string): Plugin {
         const output = await fs.readFile(cachePath, 'utf8').catch(async () => {
           const compiledCode = await compileWorklets(code, filename);
           await fs.mkdir(cacheDirectory, { recursive: true });
-          await fs.writeFile(cachePath, compiledCode);
+          // The rename is atomic, so an interrupted build leaves no partial entry.
+          const temporaryPath = `${cachePath}.${randomUUID()}`;
+          await fs.writeFile(temporaryPath, compiledCode);
+          await fs.rename(temporaryPath, cachePath);
           return compiledCode;
         });
         return { code: output, map: null };
