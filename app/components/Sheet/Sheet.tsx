@@ -44,7 +44,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isFull = size === 'full';
   const bottomPadding = { paddingBottom: insets.bottom };
   useEffect(() => Keyboard.dismiss(), []);
@@ -95,7 +95,8 @@ export function Sheet({
         onClose={onClose}
       >
         {isFull ? (
-          <View style={[styles.full, bottomPadding]}>
+          // The sheet has no height before its first layout, and an unbounded list renders every row.
+          <View style={[styles.full, bottomPadding, { maxHeight: height }]}>
             {header}
             <View style={styles.full}>{children}</View>
             {footer}
