@@ -1,6 +1,6 @@
 import './textDecoderPolyfill';
 
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { chardet } from 'jschardet';
 
 /**
@@ -28,7 +28,17 @@ function getSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(start, start + 2 * SAMPLE_BLOCK_BYTES);
 }
 
-export function decodeText(bytes: Uint8Array): string {
+/** Returns `undefined` unless `bytes` are valid UTF-8 without a NUL, which UTF-16 text has. */
+function decodeUtf8(bytes: Uint8Array): string | undefined {
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return text.includes('\0') ? undefined : text;
+  } catch {
+    return undefined;
+  }
+}
+
+function decodeDetectedEncoding(bytes: Uint8Array): string {
   const { encoding } = chardet.detect(getSample(bytes), {
     includeEncodings: Object.keys(ENCODING_LABELS),
   });
@@ -36,4 +46,9 @@ export function decodeText(bytes: Uint8Array): string {
     bytes,
     ENCODING_LABELS[encoding?.toLowerCase() ?? ''],
   );
+}
+
+/** UTF-8 skips the detection, whose first call blocks the UI while it unpacks its models. */
+export function decodeText(bytes: Uint8Array): string {
+  return decodeUtf8(bytes) ?? decodeDetectedEncoding(bytes);
 }
