@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import {
@@ -19,7 +19,8 @@ interface FieldValuesCardProps {
   onFocusField: (fieldId: string) => void;
 }
 
-export function FieldValuesCard({
+/** Memoized: the editor re-renders at each pause in typing, when it stores its draft. */
+export const FieldValuesCard = memo(function FieldValuesCard({
   control,
   content,
   onFocusField,
@@ -48,7 +49,7 @@ export function FieldValuesCard({
       })}
     </Card>
   );
-}
+});
 
 interface FieldValueInputProps extends Omit<
   FieldValuesCardProps,

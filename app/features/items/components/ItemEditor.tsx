@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -72,6 +72,10 @@ export function ItemEditor({
     describeError: getErrorText,
   });
   const firstField = listFields(fields)[0];
+  const focusField = useCallback(
+    (fieldId: string) => setFocus(`values.${fieldId}`),
+    [setFocus],
+  );
 
   async function storeItem(form: ValidItemForm): Promise<void> {
     const drafts = isNew
@@ -138,7 +142,7 @@ export function ItemEditor({
       <FieldValuesCard
         control={control}
         content={content}
-        onFocusField={fieldId => setFocus(`values.${fieldId}`)}
+        onFocusField={focusField}
       />
       <TagsCard control={control} content={content} />
       <LocationCard control={control} content={content} />
