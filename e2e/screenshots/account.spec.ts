@@ -10,8 +10,7 @@ test('signing in', async ({ backend, createUser, openDevice }) => {
   await createUser('Ana Silva');
   const device = await openDevice();
   const { page } = device;
-  const signInButton = page
-    .getByRole('button', { name: /^Sign in/ });
+  const signInButton = page.getByRole('button', { name: /^Sign in/ });
   await page.getByRole('textbox', { name: 'Email' }).fill('ana@example.com');
   await page.getByRole('textbox', { name: 'Password' }).fill('wrong horse');
   await signInButton.click();
