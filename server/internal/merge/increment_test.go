@@ -27,8 +27,8 @@ func (c counter) newIncrement(delta float64, timestamp int64) apitest.Edit {
 	return apitest.NewIncrement(c.itemID, c.fieldID, delta).WithTimestamp(timestamp)
 }
 
-func (c counter) newUpdate(value any, timestamp int64) apitest.Edit {
-	return apitest.NewItemUpdate(c.itemID, JSON{apitest.ValueKey(c.fieldID): value}).WithTimestamp(timestamp)
+func (c counter) newUpdate(value any) apitest.Edit {
+	return apitest.NewItemUpdate(c.itemID, JSON{apitest.ValueKey(c.fieldID): value})
 }
 
 // pullCount returns the shortest decimal form of the count, so that tests compare it exactly.
@@ -72,7 +72,7 @@ func TestCountStopsAtZero(t *testing.T) {
 func TestIncrementIsDroppedAfterALaterUpdate(t *testing.T) {
 	count := startCounter(t, 5)
 
-	count.Apply(count.newUpdate(10, 2000))
+	count.Apply(count.newUpdate(10).WithTimestamp(2000))
 	count.Apply(count.newIncrement(-1, 1000))
 
 	assert.Equal(t, "10", count.pullCount())
@@ -82,7 +82,7 @@ func TestLateUpdateReplaysOnlyTheLaterIncrements(t *testing.T) {
 	count := startCounter(t, 5)
 	count.Apply(count.newIncrement(-1, 1000), count.newIncrement(-2, 3000))
 
-	count.Apply(count.newUpdate(10, 2000))
+	count.Apply(count.newUpdate(10).WithTimestamp(2000))
 
 	assert.Equal(t, "8", count.pullCount())
 }
@@ -90,7 +90,7 @@ func TestLateUpdateReplaysOnlyTheLaterIncrements(t *testing.T) {
 func TestLateUpdateReplaysAnIncrementOfTheSamePush(t *testing.T) {
 	count := startCounter(t, 5)
 
-	count.Apply(count.newIncrement(-2, 3000), count.newUpdate(10, 2000))
+	count.Apply(count.newIncrement(-2, 3000), count.newUpdate(10).WithTimestamp(2000))
 
 	assert.Equal(t, "8", count.pullCount())
 }
@@ -99,7 +99,7 @@ func TestLateUpdateReplaysAnIncrementFromBeforeAContainerDeletion(t *testing.T) 
 	count := startCounter(t, 5)
 	deletion := apitest.NewContainerDeletion(count.CreateContainer("Drawer", nil), "recursive")
 
-	count.Apply(count.newIncrement(-2, 3000), deletion, count.newUpdate(10, 2000))
+	count.Apply(count.newIncrement(-2, 3000), deletion, count.newUpdate(10).WithTimestamp(2000))
 
 	assert.Equal(t, "8", count.pullCount())
 }
@@ -108,7 +108,7 @@ func TestLateUpdateReplaysADecrementThatStoppedAtZero(t *testing.T) {
 	count := startCounter(t, 0)
 	count.Apply(count.newIncrement(-1, 3000))
 
-	count.Apply(count.newUpdate(10, 2000))
+	count.Apply(count.newUpdate(10).WithTimestamp(2000))
 
 	assert.Equal(t, "9", count.pullCount())
 }
@@ -117,7 +117,7 @@ func TestLateClearingReplaysIncrementsFromZero(t *testing.T) {
 	count := startCounter(t, 5)
 	count.Apply(count.newIncrement(2, 3000))
 
-	count.Apply(count.newUpdate(nil, 2000))
+	count.Apply(count.newUpdate(nil).WithTimestamp(2000))
 
 	assert.Equal(t, "2", count.pullCount())
 }
