@@ -1,7 +1,7 @@
 /** Items by container. An item whose container does not exist belongs to the root. */
 import { memoizeByReference } from '@data/memoize';
 import type { CollectionContent, Item, ItemShard, Photo } from '@data/model';
-import { listItems } from '@data/shards';
+import { listItems, listShardItems } from '@data/shards';
 import { listDescendants, resolveContainerId } from '@data/tree';
 
 type Content = Pick<CollectionContent, 'containers' | 'itemShards'>;
@@ -92,12 +92,19 @@ export function countItemsWithin(
   return getIndex(content).countsByContainer.get(containerId) ?? 0;
 }
 
+const hasPhotos = memoizeByReference((shard: ItemShard): boolean =>
+  listShardItems(shard).some(item => item.photos.length > 0),
+);
+
 /** Returns the first photo of up to `limit` items in `containerId` and its descendants. */
 export function listCoverPhotos(
   content: Content,
   containerId: string | null,
   limit: number,
 ): Photo[] {
+  if (!content.itemShards.some(hasPhotos)) {
+    return [];
+  }
   const photos: Photo[] = [];
   listItemsWithin(content, containerId).some(item => {
     const photo = item.photos[0];
