@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
     height: '100%',
     // TalkBack skips a view whose opacity is 0.
     opacity: 0.01,
+    color: 'transparent',
   },
 });

@@ -45,11 +45,7 @@ export function PasswordScreen(): ReactNode {
   });
 
   return (
-    <EditorScreen
-      title={user?.hasPassword ? 'Change password' : 'Set a password'}
-      editor={editor}
-      onSave={savePassword}
-    >
+    <EditorScreen title="Password" editor={editor} onSave={savePassword}>
       {requiresCurrentPassword && (
         <Card footer="Forgot it? Sign out, sign in with an emailed code, and come back here.">
           <PasswordRow
