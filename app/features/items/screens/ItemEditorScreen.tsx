@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import type { ScreenProps } from '@app/navigation/types';
@@ -71,8 +71,16 @@ function ItemEditorSequence({
   );
   const [previousItemName, setPreviousItemName] = useState<string>();
 
+  // The saved item's editor can still write its draft until it unmounts.
+  const isDraftStale =
+    params.draft !== undefined && params.draft.item.id !== item?.id;
+  useEffect(() => {
+    if (isDraftStale) {
+      onClearDraft();
+    }
+  }, [isDraftStale, onClearDraft]);
+
   function startNextItem(savedForm: ValidItemForm): void {
-    onClearDraft();
     setPreviousItemName(savedForm.name);
     setItem(createNewItem(savedForm.containerId));
   }
@@ -86,7 +94,7 @@ function ItemEditorSequence({
       content={content}
       item={item}
       isNew={params.itemId === undefined}
-      draft={params.draft}
+      draft={isDraftStale ? undefined : params.draft}
       previousItemName={previousItemName}
       onAddAnother={startNextItem}
     />
