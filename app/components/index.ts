@@ -1,3 +1,4 @@
+export * from './ActionFooter';
 export * from './Badge';
 export * from './Banner';
 export * from './Bar';
@@ -31,6 +32,7 @@ export * from './Snackbar';
 export * from './Stepper';
 export * from './SuggestionRow';
 export * from './SwitchRow';
+export * from './TaskScreen';
 export * from './Text';
 export * from './TextInput';
 export * from './Touchable';

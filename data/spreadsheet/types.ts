@@ -24,9 +24,3 @@ export interface Sheet {
   /** The rows that have at least one non-blank cell. */
   rows: SheetRow[];
 }
-
-/**
- * Called between chunks of a long task with the completed fraction, from 0 to
- * 1. It can yield to the event loop, and reject to cancel the task.
- */
-export type Checkpoint = (fraction: number) => Promise<void>;

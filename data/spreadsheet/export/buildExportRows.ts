@@ -1,16 +1,19 @@
+import {
+  type Checkpoint,
+  forEachInChunks,
+  scaleCheckpoint,
+} from '@data/checkpoint';
 import { listFields } from '@data/fields';
 import type { CollectionContent, Field, FieldValue, Item } from '@data/model';
 import { getPath } from '@data/tree';
 
 import { normalizeCellText } from '../cells';
-import { forEachInChunks, scaleCheckpoint } from '../chunks';
 import {
   convertHeaderToLabel,
   EXPORT_HEADERS,
   formatTypedHeader,
   parseTypedHeader,
 } from '../headers';
-import type { Checkpoint } from '../types';
 import { inferFieldType } from '../values/inference';
 import { formatPath, formatTags } from '../values/lists';
 

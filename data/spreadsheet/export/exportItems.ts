@@ -1,7 +1,11 @@
+import {
+  type Checkpoint,
+  scaleCheckpoint,
+  skipCheckpoint,
+} from '@data/checkpoint';
 import type { CollectionContent, Item } from '@data/model';
 
-import { scaleCheckpoint, skipCheckpoint } from '../chunks';
-import type { Checkpoint, FileFormat } from '../types';
+import type { FileFormat } from '../types';
 import { buildExportRows } from './buildExportRows';
 import { writeCsv } from './writeCsv';
 import { writeXlsx } from './writeXlsx';

@@ -1,11 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 
+import { type Checkpoint, forEachInChunks } from '@data/checkpoint';
 import type { FieldValue } from '@data/model';
 
 import { escapeFormula, formatPlainNumber } from '../cells';
-import { forEachInChunks } from '../chunks';
-import type { Checkpoint } from '../types';
 import type { ExportRows } from './buildExportRows';
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */

@@ -4,12 +4,11 @@
  */
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { type Checkpoint, forEachInChunks } from '@data/checkpoint';
 import { countDaysBetween } from '@data/dates';
 import type { FieldValue } from '@data/model';
 
 import { EXCEL_EPOCH, getColumnLetters } from '../cells';
-import { forEachInChunks } from '../chunks';
-import type { Checkpoint } from '../types';
 import type { ExportRows } from './buildExportRows';
 import {
   CELL_STYLES,

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import { skipCheckpoint } from '../chunks';
-import type { Checkpoint, Sheet, SheetRow } from '../types';
+import { type Checkpoint, skipCheckpoint } from '@data/checkpoint';
+
+import type { Sheet, SheetRow } from '../types';
 import { detectDialect, type Dialect } from './dialect';
 import { appendSheetRow } from './sheetRows';
 

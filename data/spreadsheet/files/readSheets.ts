@@ -1,5 +1,6 @@
-import { skipCheckpoint } from '../chunks';
-import type { Checkpoint, Sheet } from '../types';
+import { type Checkpoint, skipCheckpoint } from '@data/checkpoint';
+
+import type { Sheet } from '../types';
 import { decodeText } from './decodeText';
 import { assertFileSize, SpreadsheetFileError } from './limits';
 import { readCsv } from './readCsv';

@@ -1,8 +1,10 @@
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import type { Checkpoint } from '@data/checkpoint';
+
 import { EXCEL_EPOCH } from '../cells';
-import type { Cell, Checkpoint, Sheet, SheetRow } from '../types';
+import type { Cell, Sheet, SheetRow } from '../types';
 import { MAX_UNZIPPED_BYTES, SpreadsheetFileError } from './limits';
 import { appendSheetRow } from './sheetRows';
 

@@ -1,8 +1,14 @@
+import {
+  type Checkpoint,
+  forEachInChunks,
+  scaleCheckpoint,
+  skipCheckpoint,
+} from '@data/checkpoint';
+
 import { getCellText, normalizeCellText, unescapeFormula } from '../cells';
-import { forEachInChunks, scaleCheckpoint, skipCheckpoint } from '../chunks';
 import { MAX_ROW_COUNT, SpreadsheetFileError } from '../files/limits';
 import { EXPORT_HEADERS } from '../headers';
-import type { Cell, Checkpoint, Sheet, SheetRow } from '../types';
+import type { Cell, Sheet, SheetRow } from '../types';
 import { describeColumns, findNumberNotationId } from './columns';
 import { convertInventoryExport, isInventoryExport } from './inventoryExport';
 import { createRowIssue, screenRows } from './screenRows';

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '@data/checkpoint';
 import { LIMITS } from '@data/limits';
 import { isStorableText } from '@data/text';
 
@@ -7,7 +8,7 @@ import {
   EXPORT_HEADERS,
   parseTypedHeader,
 } from '../headers';
-import type { Cell, Checkpoint } from '../types';
+import type { Cell } from '../types';
 import { inferFieldType, inferNumberNotationId } from '../values/inference';
 import { shortenText } from './shortenText';
 import type { TableColumn, TableRow } from './types';

@@ -1,11 +1,12 @@
 /** Resolves the columns that are mapped to fields: the field itself, and how its cells convert. */
+import type { Checkpoint } from '@data/checkpoint';
 import { createBlankField } from '@data/defaults';
 import { getNextFieldOrder } from '@data/fields';
 import { generateId } from '@data/ids';
 import type { CollectionContent, Field, FieldValue } from '@data/model';
 
 import { isPrivateHeader } from '../headers';
-import type { Cell, Checkpoint } from '../types';
+import type { Cell } from '../types';
 import { getUnit, inferNumberFormat } from '../values/inference';
 import {
   createNotationQuestion,

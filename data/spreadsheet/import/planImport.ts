@@ -1,3 +1,9 @@
+import {
+  type Checkpoint,
+  forEachInChunks,
+  scaleCheckpoint,
+  skipCheckpoint,
+} from '@data/checkpoint';
 import { createBlankItem } from '@data/defaults';
 import {
   draftContainerCreate,
@@ -11,9 +17,7 @@ import { LIMITS } from '@data/limits';
 import type { CollectionContent, Container, Field, Item } from '@data/model';
 import { getItem } from '@data/shards';
 
-import { forEachInChunks, scaleCheckpoint, skipCheckpoint } from '../chunks';
 import type { BuiltInRole } from '../headers';
-import type { Checkpoint } from '../types';
 import { chooseListFields } from './chooseListFields';
 import { ContainerResolver } from './ContainerResolver';
 import {

@@ -1,24 +1,21 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import {
+  ActionFooter,
   Card,
   ChoiceRow,
   EmptyState,
   OptionRow,
   Row,
   Stepper,
+  TaskScreen,
 } from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
-import {
-  createCheckpoint,
-  type TaskContext,
-} from '@app/features/transfer/checkpoint';
-import { ActionFooter } from '@app/features/transfer/components/ActionFooter';
-import { TransferScreen } from '@app/features/transfer/components/TransferScreen';
-import { useTask } from '@app/features/transfer/hooks/useTask';
-import { prepareSharedFileUri } from '@app/features/transfer/sharedFiles';
+import { useTask } from '@app/hooks/useTask';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
+import { prepareSharedFileUri } from '@app/services/sharedFiles';
+import { createCheckpoint, type TaskContext } from '@data/checkpoint';
 import { LabelDocument } from '@data/labels/LabelDocument';
 import { MAXIMUM_LABEL_COUNT } from '@data/labels/labels';
 import {
@@ -86,14 +83,14 @@ function LabelsForm({
 
   if (!group || !firstLabel) {
     return (
-      <TransferScreen title="Labels">
+      <TaskScreen title="Labels">
         <EmptyState
           icon="qrcode"
           tint="gray"
           title="Nothing to label"
           message="Add containers or items first."
         />
-      </TransferScreen>
+      </TaskScreen>
     );
   }
 
@@ -130,7 +127,7 @@ function LabelsForm({
 
   return (
     <>
-      <TransferScreen
+      <TaskScreen
         title="Labels"
         error={task.error}
         footer={
@@ -189,7 +186,7 @@ function LabelsForm({
             }
           />
         </Card>
-      </TransferScreen>
+      </TaskScreen>
       {offscreenView}
     </>
   );

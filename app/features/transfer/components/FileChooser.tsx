@@ -1,20 +1,25 @@
 import type { ReactNode } from 'react';
 
 import { getErrorText } from '@app/api/errors';
-import { ActionRow, Card, EmptyState, useDialogs } from '@app/components';
+import {
+  ActionFooter,
+  ActionRow,
+  Card,
+  EmptyState,
+  TaskScreen,
+  useDialogs,
+} from '@app/components';
 import { useShowNotice, useUndo } from '@app/features/sync/hooks';
+import { useTask } from '@app/hooks/useTask';
 import { useServices } from '@app/services';
+import { createCheckpoint, type TaskContext } from '@data/checkpoint';
 import { assertFileSize } from '@data/spreadsheet/files/limits';
 import { readSheets } from '@data/spreadsheet/files/readSheets';
 import type { Sheet } from '@data/spreadsheet/types';
 
-import { createCheckpoint, type TaskContext } from '../checkpoint';
-import { useTask } from '../hooks/useTask';
 import { isImportUndoMessage } from '../importSummary';
 import { getTransferErrorText } from '../transferErrors';
-import { ActionFooter } from './ActionFooter';
 import { FeatureRow } from './FeatureRow';
-import { TransferScreen } from './TransferScreen';
 
 export interface SpreadsheetFile {
   name: string;
@@ -51,7 +56,7 @@ export function FileChooser({
   }
 
   return (
-    <TransferScreen
+    <TaskScreen
       title="Import"
       error={task.error}
       footer={
@@ -99,7 +104,7 @@ export function FileChooser({
           subtitle="Nothing is saved until you confirm"
         />
       </Card>
-    </TransferScreen>
+    </TaskScreen>
   );
 }
 

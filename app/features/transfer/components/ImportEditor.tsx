@@ -4,9 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
+  ActionFooter,
   Card,
   FormInputRow,
   SkeletonRows,
+  TaskScreen,
   useDialogs,
   useEditor,
 } from '@app/components';
@@ -36,14 +38,12 @@ import {
   describeOmissions,
 } from '../importSummary';
 import { getTransferErrorText } from '../transferErrors';
-import { ActionFooter } from './ActionFooter';
 import { ColumnsCard } from './ColumnsCard';
 import type { SpreadsheetFile } from './FileChooser';
 import { PlanSummaryCard } from './PlanSummaryCard';
 import { QuestionCard } from './QuestionCard';
 import { SampleItemsCard } from './SampleItemsCard';
 import { SourceCard } from './SourceCard';
-import { TransferScreen } from './TransferScreen';
 
 const nameSchema = collectionSchema.pick({ name: true });
 
@@ -140,7 +140,7 @@ export function ImportEditor({
   const hasItemChanges = plan && plan.createdCount + plan.updatedCount > 0;
 
   return (
-    <TransferScreen
+    <TaskScreen
       title={
         destination ? `Import into ${destination.collection.name}` : 'Import'
       }
@@ -214,6 +214,6 @@ export function ImportEditor({
           />
         </>
       )}
-    </TransferScreen>
+    </TaskScreen>
   );
 }

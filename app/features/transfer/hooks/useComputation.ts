@@ -1,8 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Checkpoint } from '@data/spreadsheet/types';
-
-import { createCheckpoint } from '../checkpoint';
+import { type Checkpoint, createCheckpoint } from '@data/checkpoint';
 
 type Compute<Result> = (checkpoint: Checkpoint) => Promise<Result>;
 

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { type Checkpoint, scaleCheckpoint } from '@data/checkpoint';
 import type { CollectionContent } from '@data/model';
-import { scaleCheckpoint } from '@data/spreadsheet/chunks';
 import { buildTable } from '@data/spreadsheet/import/buildTable';
 import { findHeaderRowNumber } from '@data/spreadsheet/import/findHeaderRow';
 import {
@@ -11,7 +11,7 @@ import {
 import { proposeMapping } from '@data/spreadsheet/import/proposeMapping';
 import { proposeSheet } from '@data/spreadsheet/import/proposeSheet';
 import type { ColumnMapping, Table } from '@data/spreadsheet/import/types';
-import type { Checkpoint, Sheet } from '@data/spreadsheet/types';
+import type { Sheet } from '@data/spreadsheet/types';
 
 import { useComputation } from './useComputation';
 

@@ -1,23 +1,27 @@
 import { type ReactNode, useState } from 'react';
 
 import { getErrorText } from '@app/api/errors';
-import { Banner, Card, EmptyState } from '@app/components';
+import {
+  ActionFooter,
+  Banner,
+  Card,
+  EmptyState,
+  TaskScreen,
+} from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import { useSession } from '@app/features/session/hooks';
 import { useIsOnline, useSyncStatus } from '@app/features/sync/hooks';
+import { useTask } from '@app/hooks/useTask';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
+import { prepareSharedFileUri } from '@app/services/sharedFiles';
+import type { TaskContext } from '@data/checkpoint';
 import type { CollectionContent } from '@data/model';
 import { formatCount, formatNumber, formatQuantity } from '@data/numbers';
 import { listItems } from '@data/shards';
 
 import { downloadBackup, ZIP_MIME_TYPE } from '../backupRequests';
-import type { TaskContext } from '../checkpoint';
-import { ActionFooter } from '../components/ActionFooter';
 import { FeatureRow } from '../components/FeatureRow';
-import { TransferScreen } from '../components/TransferScreen';
-import { useTask } from '../hooks/useTask';
-import { prepareSharedFileUri } from '../sharedFiles';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -64,7 +68,7 @@ function BackupForm({ content }: { content: CollectionContent }): ReactNode {
   }
 
   return (
-    <TransferScreen
+    <TaskScreen
       title="Backup"
       error={task.error}
       footer={
@@ -91,7 +95,7 @@ function BackupForm({ content }: { content: CollectionContent }): ReactNode {
         />
       )}
       <BackupContentsCard content={content} />
-    </TransferScreen>
+    </TaskScreen>
   );
 }
 

@@ -1,9 +1,19 @@
 import { type ReactNode, useState } from 'react';
 
-import { Card, EmptyState, IconTile, OptionRow } from '@app/components';
+import {
+  ActionFooter,
+  Card,
+  EmptyState,
+  IconTile,
+  OptionRow,
+  TaskScreen,
+} from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
+import { useTask } from '@app/hooks/useTask';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
+import { prepareSharedFileUri } from '@app/services/sharedFiles';
+import { createCheckpoint, type TaskContext } from '@data/checkpoint';
 import { listItemsWithin } from '@data/itemIndex';
 import type { CollectionContent } from '@data/model';
 import { formatQuantity } from '@data/numbers';
@@ -12,12 +22,7 @@ import { DEFAULT_SORT, sortItems } from '@data/sorting';
 import { exportItems, MIME_TYPES } from '@data/spreadsheet/export/exportItems';
 import type { FileFormat } from '@data/spreadsheet/types';
 
-import { createCheckpoint, type TaskContext } from '../checkpoint';
-import { ActionFooter } from '../components/ActionFooter';
-import { TransferScreen } from '../components/TransferScreen';
-import { useTask } from '../hooks/useTask';
 import type { TransferParams } from '../routes';
-import { prepareSharedFileUri } from '../sharedFiles';
 
 const FORMATS = [
   {
@@ -93,18 +98,18 @@ function ExportForm({
 
   if (items.length === 0) {
     return (
-      <TransferScreen title="Export">
+      <TaskScreen title="Export">
         <EmptyState
           icon="table-off"
           tint="gray"
           title="Nothing to export"
           message={`Add items to “${sourceName}” first.`}
         />
-      </TransferScreen>
+      </TaskScreen>
     );
   }
   return (
-    <TransferScreen
+    <TaskScreen
       title="Export"
       error={task.error}
       footer={
@@ -140,6 +145,6 @@ function ExportForm({
           />
         ))}
       </Card>
-    </TransferScreen>
+    </TaskScreen>
   );
 }

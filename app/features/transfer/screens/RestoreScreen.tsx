@@ -1,24 +1,28 @@
 import { type ReactNode, useState } from 'react';
 
 import { getErrorText, hasErrorCode } from '@app/api/errors';
-import { ActionRow, Card, EmptyState } from '@app/components';
+import {
+  ActionFooter,
+  ActionRow,
+  Card,
+  EmptyState,
+  TaskScreen,
+} from '@app/components';
 import { useSession } from '@app/features/session/hooks';
 import {
   useIsOnline,
   useRefresh,
   useShowNotice,
 } from '@app/features/sync/hooks';
+import { useTask } from '@app/hooks/useTask';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
 import type { PickedDocument } from '@app/services/types';
+import type { TaskContext } from '@data/checkpoint';
 import { generateId } from '@data/ids';
 
 import { uploadBackup } from '../backupRequests';
-import type { TaskContext } from '../checkpoint';
-import { ActionFooter } from '../components/ActionFooter';
 import { FeatureRow } from '../components/FeatureRow';
-import { TransferScreen } from '../components/TransferScreen';
-import { useTask } from '../hooks/useTask';
 
 interface ChosenBackup {
   document: PickedDocument;
@@ -73,7 +77,7 @@ export function RestoreScreen({
 
   const isRestoring = task.isBusy && backup !== undefined;
   return (
-    <TransferScreen
+    <TaskScreen
       title="Restore"
       error={task.error}
       footer={
@@ -135,6 +139,6 @@ export function RestoreScreen({
           subtitle="You own it, and can invite people again"
         />
       </Card>
-    </TransferScreen>
+    </TaskScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { type Submission, useSubmission } from '@app/hooks/useSubmission';
+import type { TaskContext } from '@data/checkpoint';
 
-import type { TaskContext } from '../checkpoint';
+import { type Submission, useSubmission } from './useSubmission';
 
 export interface Task extends Omit<Submission, 'submit'> {
   /** Runs `action` unless one is running. A rejection becomes `error`. */

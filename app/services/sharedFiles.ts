@@ -1,5 +1,6 @@
-import type { Services } from '@app/services/types';
 import { toCalendarDate } from '@data/dates';
+
+import type { Services } from './types';
 
 /** What file systems refuse in a name, and what ends the path of a `file:` URL. */
 // eslint-disable-next-line no-control-regex -- Control characters are among them.

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps, ProgressBar, Text } from '@app/components';
 import { createStylesHook, metrics } from '@app/theme';
+
+import { Button, type ButtonProps } from '../Button';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
 
 interface ActionFooterProps extends ButtonProps {
   /** Says why the button is disabled, or what is running. */
@@ -11,7 +14,7 @@ interface ActionFooterProps extends ButtonProps {
   progress?: number;
 }
 
-/** A screen's main action, for the `footer` of `TransferScreen`. */
+/** A screen's main action, for the `footer` of `TaskScreen`. */
 export function ActionFooter({
   message,
   progress,

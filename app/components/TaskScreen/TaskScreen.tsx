@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Banner, CloseButton, Screen } from '@app/components';
 import { metrics } from '@app/theme';
 
-interface TransferScreenProps {
+import { Banner } from '../Banner';
+import { CloseButton } from '../Bar';
+import { Screen } from '../Screen';
+
+interface TaskScreenProps {
   title: string;
   /** Stays above the content. */
   error?: string;
@@ -15,14 +18,14 @@ interface TransferScreenProps {
   children: ReactNode;
 }
 
-/** The modal frame of the import, export, backup and restore screens. */
-export function TransferScreen({
+/** The modal frame of a screen that runs one long task, such as an export. */
+export function TaskScreen({
   title,
   error,
   footer,
   isLocked = false,
   children,
-}: TransferScreenProps): ReactNode {
+}: TaskScreenProps): ReactNode {
   const navigation = useNavigation();
   return (
     <Screen
