@@ -1,12 +1,13 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
-import { useTheme } from '@app/theme';
+import { createStylesHook, metrics, typography, useTheme } from '@app/theme';
 
 import type { Choice } from '../ChoiceRow';
 import { Icon } from '../Icon';
-import { Row } from '../Row';
+import { Row, RowBody } from '../Row';
+import { Text } from '../Text';
 
 export interface PickerRowProps<Value extends string> {
   label: string;
@@ -23,54 +24,69 @@ export function PickerRow<Value extends string>({
   onChange,
 }: PickerRowProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const styles = useStyles();
   const [isWheelVisible, setIsWheelVisible] = useState(false);
-  const hasWheel = Platform.OS === 'ios';
-  const selectedLabel = choices.find(choice => choice.value === value)?.label;
+  const pickerProps = {
+    accessibilityLabel: label,
+    selectedValue: value,
+    onValueChange: (selectedValue: Value) => onChange(selectedValue),
+    children: choices.map(choice => (
+      <Picker.Item key={choice.value} {...choice} style={typography.form} />
+    )),
+  };
 
-  return (
-    <View>
-      <View aria-hidden={!hasWheel}>
+  if (Platform.OS === 'ios') {
+    return (
+      <View>
         <Row
           variant="form"
           title={label}
-          value={selectedLabel}
+          value={choices.find(choice => choice.value === value)?.label}
           trailing={<Icon name="unfold-more-horizontal" size={18} />}
           aria-expanded={isWheelVisible}
-          onPress={
-            hasWheel ? () => setIsWheelVisible(!isWheelVisible) : undefined
-          }
+          onPress={() => setIsWheelVisible(!isWheelVisible)}
         />
+        {isWheelVisible && <Picker {...pickerProps} itemStyle={styles.wheel} />}
       </View>
-      {(!hasWheel || isWheelVisible) && (
-        <Picker
-          accessibilityLabel={label}
-          mode="dropdown"
-          selectedValue={value}
-          onValueChange={selectedValue => onChange(selectedValue)}
-          itemStyle={{ color: colors.text }}
-          style={!hasWheel && styles.dropDown}
-        >
-          {choices.map(choice => (
-            <Picker.Item
-              key={choice.value}
-              label={choice.label}
-              value={choice.value}
-            />
-          ))}
-        </Picker>
-      )}
-    </View>
+    );
+  }
+  return (
+    <RowBody style={styles.row}>
+      <Text aria-hidden variant="caption" weight="500" color="secondaryText">
+        {label}
+      </Text>
+      <Picker
+        {...pickerProps}
+        mode="dropdown"
+        dropdownIconColor={colors.secondaryText}
+        dropdownIconRippleColor={colors.strongFill}
+        style={styles.dropDown}
+      />
+    </RowBody>
   );
 }
 
-const styles = StyleSheet.create({
-  // The drop-down takes the row's touches, and the row shows its value.
-  dropDown: {
-    ...StyleSheet.absoluteFill,
-    width: '100%',
-    height: '100%',
-    // TalkBack skips a view whose opacity is 0.
-    opacity: 0.01,
-    color: 'transparent',
+/** The padding that Android's drop-down has on each side of its text. */
+const DROP_DOWN_PADDING = 16;
+
+const useStyles = createStylesHook(colors => ({
+  wheel: { color: colors.text },
+  row: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 0,
+    paddingTop: 8,
   },
-});
+  // The negative margins align the text with the label, and put the label inside the touch target.
+  dropDown: {
+    ...typography.form,
+    minHeight: metrics.rowHeight,
+    marginTop: -12,
+    marginBottom: -4,
+    marginLeft: -DROP_DOWN_PADDING,
+    padding: 12,
+    borderWidth: 0,
+    color: colors.text,
+    backgroundColor: 'transparent',
+  },
+}));
