@@ -1,5 +1,10 @@
 export { createStylesHook } from './createStylesHook';
 export { metrics, typography } from './metrics';
 export type { Palette } from './palette';
-export { DarkThemeScope, ThemeProvider, useTheme } from './ThemeProvider';
+export {
+  DarkThemeScope,
+  ThemeProvider,
+  useIsLargeText,
+  useTheme,
+} from './ThemeProvider';
 export type { Theme } from './themes';

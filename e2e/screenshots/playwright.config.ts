@@ -10,6 +10,7 @@ export default defineConfig<TestOptions>({
     { name: 'phone-light', use: { screenSize: 'phone' } },
     { name: 'phone-dark', use: { screenSize: 'phone', colorScheme: 'dark' } },
     { name: 'small-light', use: { screenSize: 'smallPhone' } },
+    { name: 'large-text', use: { screenSize: 'phone', fontScale: 2 } },
     { name: 'tablet-light', use: { screenSize: 'tablet' } },
     { name: 'tablet-dark', use: { screenSize: 'tablet', colorScheme: 'dark' } },
   ],

@@ -16,13 +16,18 @@ export class Device {
   constructor(
     readonly page: Page,
     private readonly previewUrl: string,
+    private readonly fontScale = 1,
   ) {}
 
   /** Starts the app, or kills and restarts it. `link` is the launching URL. */
   async launchApp(
     query: { link?: string; session?: string } = {},
   ): Promise<void> {
-    await this.page.goto(`${this.previewUrl}?${new URLSearchParams(query)}`);
+    const parameters = new URLSearchParams({
+      ...query,
+      fontScale: String(this.fontScale),
+    });
+    await this.page.goto(`${this.previewUrl}?${parameters}`);
     await this.page.waitForFunction(() => window.stowbook);
   }
 

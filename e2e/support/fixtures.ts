@@ -8,6 +8,7 @@ import type { Account } from '@dev/seed';
 import { signIn, signUp, signUpVerified } from '@dev/seed';
 
 import { Device } from './Device';
+import { emulateFontScale } from './fontScale';
 import type { ScreenSizeName } from './screenSizes';
 
 export interface DeviceOptions extends Pick<
@@ -20,6 +21,8 @@ export interface DeviceOptions extends Pick<
 export interface TestOptions {
   /** The size of a device that names none. */
   screenSize: ScreenSizeName;
+  /** The text size setting of every device; 1 is the default size. */
+  fontScale: number;
   /** Added to the server's environment. */
   serverSettings: Record<string, string>;
 }
@@ -38,6 +41,7 @@ interface Fixtures {
 
 export const test = baseTest.extend<TestOptions & Fixtures>({
   screenSize: ['phone', { option: true }],
+  fontScale: [1, { option: true }],
   serverSettings: [{}, { option: true }],
 
   async backend({ serverSettings }, provide, testInfo) {
@@ -59,18 +63,28 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
     });
   },
 
-  async openDevice({ backend, browser, screenSize: defaultSize }, provide) {
+  async openDevice(
+    { backend, browser, fontScale, screenSize: defaultSize },
+    provide,
+  ) {
     const preview = await servePreview(backend.url);
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: unknown[] = [];
 
     await provide(async (account, options = {}) => {
       const { screenSize = defaultSize, ...contextOptions } = options;
-      const context = await browser.newContext(contextOptions);
+      const isTextScaled = fontScale !== 1;
+      const context = await browser.newContext({
+        ...contextOptions,
+        isMobile: isTextScaled,
+      });
       contexts.push(context);
+      if (isTextScaled) {
+        await emulateFontScale(context, fontScale);
+      }
       const page = await context.newPage();
       page.on('pageerror', error => uncaughtErrors.push(error.stack));
-      const device = new Device(page, preview.url);
+      const device = new Device(page, preview.url, fontScale);
       await device.setScreenSize(screenSize);
       if (account) {
         const { session } = await signIn(backend.url, account);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { metrics } from '@app/theme';
+import { metrics, useIsLargeText } from '@app/theme';
 
 import { Icon } from '../Icon';
 import { Text, type TextColor } from '../Text';
@@ -25,7 +25,7 @@ export interface RowProps extends Omit<
   accessory?: ReactNode;
   chevron?: boolean;
   titleColor?: TextColor;
-  /** 0 removes the limit. */
+  /** 0 removes the limit. Large text doubles it. */
   titleLines?: number;
   /** `form` uses the larger text of editors and detail screens. */
   variant?: 'body' | 'form';
@@ -47,6 +47,38 @@ export function Row({
   children,
   ...touchableProps
 }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const columns = (
+    <>
+      <View style={[styles.texts, isLargeText && styles.wideColumn]}>
+        <Text
+          variant={variant}
+          color={titleColor}
+          numberOfLines={isLargeText ? titleLines * 2 : titleLines}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="subtitle" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value !== undefined && (
+        <Text
+          variant={variant}
+          color="secondaryText"
+          numberOfLines={2}
+          tabular
+          style={isLargeText ? styles.wrappedValue : styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -54,30 +86,11 @@ export function Row({
         inset={!leading}
         style={[styles.body, Boolean(accessory) && styles.bodyBeforeAccessory]}
       >
-        <View style={styles.texts}>
-          <Text variant={variant} color={titleColor} numberOfLines={titleLines}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="subtitle" color="secondaryText">
-              {subtitle}
-            </Text>
-          ) : null}
-          {children}
-        </View>
-        {value !== undefined && (
-          <Text
-            variant={variant}
-            color="secondaryText"
-            align="right"
-            numberOfLines={2}
-            tabular
-            style={styles.value}
-          >
-            {value}
-          </Text>
+        {isLargeText ? (
+          <View style={styles.wrappingColumns}>{columns}</View>
+        ) : (
+          columns
         )}
-        {trailing}
         {chevron && (
           <View style={styles.chevron}>
             <Icon name="chevron-right" />
@@ -89,20 +102,24 @@ export function Row({
   const isPressable = Boolean(
     touchableProps.onPress ?? touchableProps.onLongPress,
   );
+  const mainStyle = [styles.main, isLargeText && styles.wideColumn];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {isPressable ? (
-        <Touchable feedback="highlight" {...touchableProps} style={styles.main}>
+        <Touchable feedback="highlight" {...touchableProps} style={mainStyle}>
           {content}
         </Touchable>
       ) : (
-        <View testID={touchableProps.testID} style={styles.main}>
+        <View testID={touchableProps.testID} style={mainStyle}>
           {content}
         </View>
       )}
       {accessory ? (
-        <RowBody inset={false} style={styles.accessory}>
+        <RowBody
+          inset={false}
+          style={[styles.accessory, isLargeText && styles.wrappedAccessory]}
+        >
           {accessory}
         </RowBody>
       ) : null}
@@ -124,7 +141,20 @@ const styles = StyleSheet.create({
   body: { flex: 1, paddingVertical: 7 },
   bodyBeforeAccessory: { paddingRight: 8 },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%' },
+  value: { maxWidth: '55%', textAlign: 'right' },
   chevron: { marginRight: -4 },
   accessory: { paddingRight: 12 },
+  // With large text, what does not fit beside a wide column moves under it.
+  wideColumn: { minWidth: '68%' },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrappingColumns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  wrappedValue: { flexShrink: 1 },
+  wrappedAccessory: { borderTopWidth: 0, paddingBottom: 7 },
 });
