@@ -5,6 +5,7 @@ import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp, type TestApp } from '@dev/testing/render';
 import { buildContainer, buildContent, buildItem } from '@dev/testing/rows';
 import { TEST_TOKEN, TEST_USER } from '@dev/testing/runtime';
+import { stubLostCollection } from '@dev/testing/stubSyncRoutes';
 
 const collectionId = '00000000-0000-4000-8000-000000000001';
 const containerId = '00000000-0000-4000-8000-000000000002';
@@ -35,13 +36,7 @@ async function openLink(app: TestApp, url: string): Promise<void> {
 }
 
 async function loseAccess({ services, runtime }: TestApp): Promise<void> {
-  services.transport.stubRoute('GET /collections', {
-    body: { collections: [] },
-  });
-  services.transport.stubRoute(`GET /collections/${collectionId}/changes`, {
-    status: 404,
-    body: { code: 'not_found', message: 'collection not found' },
-  });
+  stubLostCollection(services.transport, collectionId);
   await act(() => runtime.syncLoop.refresh());
 }
 

@@ -37,6 +37,8 @@ export function TabNavigator(): ReactNode {
       <Tabs.Navigator
         screenOptions={{
           headerShown: false,
+          // The bar has a fixed height. iOS already keeps the labels' size.
+          tabBarAllowFontScaling: false,
           tabBarInactiveTintColor: colors.secondaryText,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,

@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { pushOnTab } from '@app/navigation/navigationState';
 import {
+  clearNavigationState,
   loadNavigationState,
   MAXIMUM_STATE_AGE_MS,
   saveNavigationState,
@@ -28,9 +31,39 @@ test('a recent state is restored', async () => {
 test('an expired state is ignored', async () => {
   const { clock, services } = await createStoredState();
 
-  await clock.advanceTime(MAXIMUM_STATE_AGE_MS + 1);
+  clock.advanceTime(MAXIMUM_STATE_AGE_MS + 1);
 
   expect(await loadNavigationState(services, 'ana')).toBeUndefined();
+});
+
+test('a state with a draft does not expire', async () => {
+  const editorRoute = {
+    name: 'ItemEditor',
+    params: { draft: { name: 'Écu' } },
+  };
+  const { clock, services } = await createStoredState({
+    routes: [...state.routes, editorRoute],
+  });
+
+  clock.advanceTime(MAXIMUM_STATE_AGE_MS + 1);
+
+  expect((await loadNavigationState(services, 'ana'))?.routes).toContainEqual(
+    editorRoute,
+  );
+});
+
+test('a slow clear does not remove the state that is saved after it', async () => {
+  const services = createFakeServices();
+  const { removeMany } = services.keyValueStorage;
+  services.keyValueStorage.removeMany = keys =>
+    sleep(0).then(() => removeMany(keys));
+
+  await Promise.all([
+    clearNavigationState(services, 'ana'),
+    saveNavigationState(services, 'ana', state),
+  ]);
+
+  expect(await loadNavigationState(services, 'ana')).toEqual(state);
 });
 
 test("another user's state is ignored", async () => {

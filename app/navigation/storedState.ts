@@ -1,6 +1,6 @@
 /**
- * Keeps the open screens across a process death. Storage failures are reported
- * and otherwise ignored, because the fallback is to start at Collections.
+ * Keeps the open screens across a process death and an expired session. Storage failures
+ * are reported and otherwise ignored, because the fallback is to start at Collections.
  */
 import {
   type NavigatorState,
@@ -9,8 +9,9 @@ import {
 } from '@app/navigation/navigationState';
 import type { Services } from '@app/services/types';
 import { getDocumentKey } from '@app/storage/keys';
+import { createMutex } from '@app/storage/mutex';
 
-/** After a longer absence, the user expects a fresh start. */
+/** After a longer absence the user expects a fresh start, unless a screen holds a draft. */
 export const MAXIMUM_STATE_AGE_MS = 30 * 60 * 1000;
 
 type StateServices = Pick<
@@ -25,6 +26,9 @@ interface StoredState {
   state: NavigatorState;
 }
 
+/** The storage does not order concurrent calls, and a permission prompt causes a clear just before a save. */
+const runExclusive = createMutex();
+
 function getStorageKey(userId: string): string {
   return getDocumentKey(userId, 'navigation');
 }
@@ -32,6 +36,21 @@ function getStorageKey(userId: string): string {
 /** A list of item IDs can exceed the storage's size limit for one value. */
 function hasItemIds({ params = {} }: StateRoute): boolean {
   return 'itemIds' in params && params.itemIds !== undefined;
+}
+
+function hasDraft({ params = {} }: StateRoute): boolean {
+  return 'draft' in params && params.draft !== undefined;
+}
+
+function isRestorable(
+  { appVersion, clock }: StateServices,
+  stored: StoredState,
+): boolean {
+  const isRecent = clock.now() - stored.savedAt <= MAXIMUM_STATE_AGE_MS;
+  return (
+    stored.appVersion === appVersion &&
+    (isRecent || stored.state.routes.some(hasDraft))
+  );
 }
 
 function reportError(services: StateServices, error: unknown): void {
@@ -44,12 +63,11 @@ export async function loadNavigationState(
 ): Promise<NavigatorState | undefined> {
   const key = getStorageKey(userId);
   try {
-    const json = (await services.keyValueStorage.getMany([key]))[key];
+    const { [key]: json } = await runExclusive(() =>
+      services.keyValueStorage.getMany([key]),
+    );
     const stored = json ? (JSON.parse(json) as StoredState) : undefined;
-    const isCurrent =
-      stored?.appVersion === services.appVersion &&
-      services.clock.now() - stored.savedAt <= MAXIMUM_STATE_AGE_MS;
-    return isCurrent ? stored.state : undefined;
+    return stored && isRestorable(services, stored) ? stored.state : undefined;
   } catch (error) {
     reportError(services, error);
     return undefined;
@@ -66,16 +84,18 @@ export async function saveNavigationState(
     savedAt: services.clock.now(),
     state: removeRoutes(state, hasItemIds),
   };
-  await services.keyValueStorage
-    .setMany({ [getStorageKey(userId)]: JSON.stringify(stored) })
-    .catch(error => reportError(services, error));
+  const entries = { [getStorageKey(userId)]: JSON.stringify(stored) };
+  await runExclusive(() => services.keyValueStorage.setMany(entries)).catch(
+    error => reportError(services, error),
+  );
 }
 
 export async function clearNavigationState(
   services: StateServices,
   userId: string,
 ): Promise<void> {
-  await services.keyValueStorage
-    .removeMany([getStorageKey(userId)])
-    .catch(error => reportError(services, error));
+  const keys = [getStorageKey(userId)];
+  await runExclusive(() => services.keyValueStorage.removeMany(keys)).catch(
+    error => reportError(services, error),
+  );
 }

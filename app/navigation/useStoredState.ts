@@ -1,6 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useSessionExpiredListener } from '@app/features/session/hooks';
 import type { NavigatorState } from '@app/navigation/navigationState';
+import { addRouteDrafts } from '@app/navigation/routeDrafts';
 import {
   clearNavigationState,
   loadNavigationState,
@@ -16,7 +18,7 @@ interface StoredStateResult {
 
 /**
  * Stores the navigation state while the app is in the background, where the
- * system may kill it, and loads the state that such a kill left behind.
+ * system may kill it, and when the session expires. Loads it for the same user.
  */
 export function useStoredState(
   navigationRef: RootNavigationRef,
@@ -33,18 +35,28 @@ export function useStoredState(
     });
   }, [services, userId]);
 
+  function saveState(): void {
+    const root = navigationRef.current?.getRootState();
+    if (root) {
+      void saveNavigationState(services, userId, addRouteDrafts(root));
+    }
+  }
+
+  const handleAppStateChange = useEffectEvent((isForeground: boolean) => {
+    if (isForeground) {
+      void clearNavigationState(services, userId);
+    } else {
+      saveState();
+    }
+  });
   useEffect(
     () =>
-      services.appState.subscribe(isForeground => {
-        const state = navigationRef.current?.getRootState();
-        if (isForeground) {
-          void clearNavigationState(services, userId);
-        } else if (state) {
-          void saveNavigationState(services, userId, state);
-        }
-      }),
-    [navigationRef, services, userId],
+      services.appState.subscribe(isForeground =>
+        handleAppStateChange(isForeground),
+      ),
+    [services],
   );
+  useSessionExpiredListener(saveState);
 
   return result;
 }

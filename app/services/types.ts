@@ -85,6 +85,12 @@ export interface PhotoPicker {
   choosePhotos(maxCount: number): Promise<PhotoPickResult>;
 }
 
+/** Android can destroy the app while the camera is open, and `takePhoto` then has no caller. */
+export interface CameraRecovery {
+  /** Returns the temporary file of a photo taken after `cameraOpenedAt`, or `null`. */
+  findPhotoUri(cameraOpenedAt: number): Promise<string | null>;
+}
+
 export interface ImageResizer {
   /**
    * Writes an upright JPEG without metadata to a temporary file. It never
@@ -237,6 +243,7 @@ export interface Services {
   locale: string;
   appVersion: string;
   appState: AppState;
+  cameraRecovery: CameraRecovery;
   clock: Clock;
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;

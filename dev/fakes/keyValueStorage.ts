@@ -7,7 +7,7 @@ import { Failures } from './failures';
 /** Android cannot read a row that exceeds its cursor window. */
 export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 /** SQLite's limit on bound parameters. */
-export const MAX_KEY_COUNT = 999;
+const MAX_KEY_COUNT = 999;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export interface FakeKeyValueStorage extends KeyValueStorage {

@@ -1,4 +1,5 @@
 import type {
+  CameraRecovery,
   Files,
   ImageFile,
   ImageResizer,
@@ -18,6 +19,17 @@ export interface FakePhoto {
 export interface FakePhotoPicker extends PhotoPicker {
   /** Sets what the next pick returns. Without it, the user cancels. */
   queuePhotos(photos: Partial<FakePhoto>[]): void;
+}
+
+export interface FakeCameraRecovery extends CameraRecovery {
+  /** Stores a photo as the camera does after the system has destroyed the app. */
+  storeUnclaimedPhoto(): Promise<ImageFile>;
+}
+
+interface FakePhotoServices {
+  cameraRecovery: FakeCameraRecovery;
+  imageResizer: ImageResizer;
+  photoPicker: FakePhotoPicker;
 }
 
 const DEFAULT_PHOTO: FakePhoto = {
@@ -41,9 +53,10 @@ export function scaleToFit(
 export function createFakePhotoServices(
   files: Files,
   permissions: FakePermissions,
-): { photoPicker: FakePhotoPicker; imageResizer: ImageResizer } {
+): FakePhotoServices {
   const queuedPicks: Partial<FakePhoto>[][] = [];
   const photosByUri = new Map<string, FakePhoto>();
+  let unclaimedPhoto: ImageFile | undefined;
 
   async function storePhoto(photo: FakePhoto): Promise<ImageFile> {
     const uri = createTemporaryUri(files, 'photo.jpg');
@@ -72,6 +85,16 @@ export function createFakePhotoServices(
   }
 
   return {
+    cameraRecovery: {
+      async findPhotoUri() {
+        const uri = unclaimedPhoto?.uri;
+        return uri && (await files.hasFile(uri)) ? uri : null;
+      },
+      async storeUnclaimedPhoto() {
+        unclaimedPhoto = await storePhoto(DEFAULT_PHOTO);
+        return unclaimedPhoto;
+      },
+    },
     photoPicker: {
       takePhoto: () => pickPhotos('camera', 1),
       choosePhotos: maxCount => pickPhotos('library', maxCount),

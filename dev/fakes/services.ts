@@ -14,7 +14,7 @@ import { createFakeKeyValueStorage } from './keyValueStorage';
 import type { FakeNetwork } from './network';
 import { createFakeNetwork } from './network';
 import type { FakePermissions } from './permissions';
-import type { FakePhotoPicker } from './photos';
+import type { FakeCameraRecovery, FakePhotoPicker } from './photos';
 import { createFakePhotoServices } from './photos';
 import type {
   FakeAppState,
@@ -43,6 +43,7 @@ export interface FakeServices<
   TransportType extends Transport = FakeTransport,
 > extends Services {
   appState: FakeAppState;
+  cameraRecovery: FakeCameraRecovery;
   crashReporter: FakeCrashReporter;
   documentPicker: FakeDocumentPicker;
   files: FakeFiles;

@@ -23,6 +23,9 @@ function readXml(filePath: string) {
 
 const MAIN = 'android/app/src/main';
 const { manifest } = readXml(`${MAIN}/AndroidManifest.xml`);
+const mainActivity = readProjectFile(
+  `${MAIN}/java/app/stowbook/MainActivity.kt`,
+);
 const buildScript = readProjectFile('android/app/build.gradle');
 
 function listLibraryPermissions(): Permission[] {
@@ -96,9 +99,19 @@ test('the app draws edge to edge', () => {
 });
 
 test('the activity can be restored after the system kills the app', () => {
-  expect(readProjectFile(`${MAIN}/java/app/stowbook/MainActivity.kt`)).toMatch(
+  expect(mainActivity).toMatch(
     /RNScreensFragmentFactory\(\)\s+super\.onCreate/,
   );
+});
+
+test('a restored activity does not open its launching link again', () => {
+  expect(mainActivity).toMatch(
+    /savedInstanceState != null\) \{\s+intent\.data = null/,
+  );
+});
+
+test('a link that restores the activity becomes its intent', () => {
+  expect(mainActivity).toMatch(/onNewIntent\(intent\)\s+setIntent\(intent\)/);
 });
 
 test('a release is not signed with the debug key', () => {

@@ -66,6 +66,18 @@ export function stubSyncRoutes(
   }));
 }
 
+/** Answers as the server does after the user's only collection is deleted. */
+export function stubLostCollection(
+  transport: FakeTransport,
+  collectionId: string,
+): void {
+  transport.stubRoute('GET /collections', { body: { collections: [] } });
+  transport.stubRoute(`GET /collections/${collectionId}/changes`, {
+    status: 404,
+    body: { code: 'not_found', message: 'collection not found' },
+  });
+}
+
 /** Returns the edits that the device has pushed, oldest first. */
 export function listPushedEdits(transport: FakeTransport): Schemas['Edit'][] {
   return transport.requests

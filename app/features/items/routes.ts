@@ -1,6 +1,6 @@
 import type { Route } from '@app/navigation/types';
 
-import type { ItemDraft } from './hooks/useRestorableDraft';
+import type { ItemDraft } from './itemDraft';
 import { ItemDetailScreen } from './screens/ItemDetailScreen';
 import { ItemEditorScreen } from './screens/ItemEditorScreen';
 
@@ -11,7 +11,7 @@ export type ItemParams = {
     itemId?: string;
     containerId?: string | null;
     duplicatedItemId?: string;
-    /** Set by the editor itself, so that it survives a process death. */
+    /** Present when the editor is restored after a process death or an expired session. */
     draft?: ItemDraft;
   };
 };

@@ -7,6 +7,13 @@ export interface NewPhoto extends Omit<Photo, 'order'> {
 
 export type DraftPhoto = Photo | NewPhoto;
 
+/** The part of an editor's photos that is stored while the app is in the background. */
+export interface StoredPhotoDraft {
+  photos: readonly DraftPhoto[];
+  /** Present while the camera is open. */
+  cameraOpenedAt?: number;
+}
+
 export interface PhotoChanges {
   added: (NewPhoto & Photo)[];
   /** Each has its new `order`. */

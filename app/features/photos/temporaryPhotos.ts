@@ -3,10 +3,10 @@ import {
   isNewPhoto,
   type NewPhoto,
 } from '@app/features/photos/draft';
-import type { ImageFile, Services } from '@app/services/types';
+import type { Services } from '@app/services/types';
 import { generateId } from '@data/ids';
 
-export const MAX_EDGE_PIXELS = 2048;
+const MAX_EDGE_PIXELS = 2048;
 
 type PhotoServices = Pick<Services, 'crashReporter' | 'files' | 'imageResizer'>;
 
@@ -23,16 +23,16 @@ function deleteCachedFile(
 /** Resizes a picked image, and deletes the picker's copy of it. */
 export async function createNewPhoto(
   services: PhotoServices,
-  pickedImage: ImageFile,
+  pickedUri: string,
 ): Promise<NewPhoto> {
   try {
     const { uri, width, height } = await services.imageResizer.resizeImage(
-      pickedImage.uri,
+      pickedUri,
       MAX_EDGE_PIXELS,
     );
     return { publicId: generateId(), width, height, temporaryUri: uri };
   } finally {
-    deleteCachedFile(services, pickedImage.uri);
+    deleteCachedFile(services, pickedUri);
   }
 }
 

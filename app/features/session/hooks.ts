@@ -1,9 +1,12 @@
+import { addListener } from '@reduxjs/toolkit';
+import { useEffect, useEffectEvent } from 'react';
+
 import type { User } from '@app/api/types';
-import { useAppSelector } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useRuntime } from '@app/redux/RuntimeProvider';
 
 import type { SessionManager } from './SessionManager';
-import type { SessionStatus } from './slice';
+import { sessionChanged, type SessionStatus } from './slice';
 
 export type SessionCommands = Pick<
   SessionManager,
@@ -25,4 +28,23 @@ export function useCurrentUser(): User | null {
 
 export function useSession(): SessionCommands {
   return useRuntime().session;
+}
+
+/** Calls `listener` when the session expires, before the signed-in screens unmount. */
+export function useSessionExpiredListener(listener: () => void): void {
+  const dispatch = useAppDispatch();
+  const onExpired = useEffectEvent(listener);
+  useEffect(() => {
+    const unsubscribe = dispatch(
+      addListener({
+        actionCreator: sessionChanged,
+        effect({ payload }) {
+          if (payload.status === 'expired') {
+            onExpired();
+          }
+        },
+      }),
+    );
+    return () => unsubscribe();
+  }, [dispatch]);
 }

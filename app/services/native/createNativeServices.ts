@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../types';
+import { cameraRecovery } from './cameraRecovery';
 import { systemClock } from './clock';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
@@ -31,6 +32,7 @@ export function createNativeServices(settings: BuildSettings): Services {
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     appVersion: settings.appVersion,
     appState,
+    cameraRecovery,
     clock: systemClock,
     DatePicker,
     documentPicker,

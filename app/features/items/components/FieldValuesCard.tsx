@@ -19,7 +19,7 @@ interface FieldValuesCardProps {
   onFocusField: (fieldId: string) => void;
 }
 
-/** Memoized: the editor re-renders at each pause in typing, when it stores its draft. */
+/** Memoized: the editor re-renders for each photo, and a collection can have 200 fields. */
 export const FieldValuesCard = memo(function FieldValuesCard({
   control,
   content,

@@ -26,10 +26,8 @@ import {
   type ValidItemForm,
 } from '@data/schemas/item';
 
-import {
-  type ItemDraft,
-  useRestorableDraft,
-} from '../hooks/useRestorableDraft';
+import { useFormDraft } from '../hooks/useFormDraft';
+import type { ItemDraft } from '../itemDraft';
 import { DeleteItemCard } from './DeleteItemCard';
 import { FieldValuesCard } from './FieldValuesCard';
 import { LocationCard } from './LocationCard';
@@ -40,9 +38,11 @@ interface ItemEditorProps {
   /** The stored item as it was when the editor opened, or a new item's ID and initial values. */
   item: Item;
   isNew: boolean;
-  draft: ItemDraft | undefined;
+  restoredDraft?: ItemDraft;
   /** The name of the item that "Save and add another" just saved. */
   previousItemName?: string;
+  /** Must be stable. It receives `undefined` while there is nothing to lose. */
+  onDraftChange: (draft: ItemDraft | undefined) => void;
   onAddAnother: (savedForm: ValidItemForm) => void;
 }
 
@@ -50,8 +50,9 @@ export function ItemEditor({
   content,
   item,
   isNew,
-  draft,
+  restoredDraft,
   previousItemName,
+  onDraftChange,
   onAddAnother,
 }: ItemEditorProps): ReactNode {
   const { haptics, locale } = useServices();
@@ -65,8 +66,14 @@ export function ItemEditor({
     defaultValues: createItemForm(item, fields, locale),
   });
   const { control, formState, handleSubmit, setFocus } = itemForm;
-  const photos = usePhotoDraft(item.photos, draft?.photos);
-  useRestorableDraft(itemForm, item, photos, draft);
+  const photos = usePhotoDraft(item.photos, restoredDraft);
+  useFormDraft({
+    itemForm,
+    item,
+    photoDraft: photos,
+    restoredDraft,
+    onDraftChange,
+  });
   const editor = useEditor({
     isDirty: formState.isDirty || photos.isDirty,
     describeError: getErrorText,

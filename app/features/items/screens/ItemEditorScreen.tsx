@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import type { ScreenProps } from '@app/navigation/types';
@@ -10,14 +10,16 @@ import { getItem } from '@data/shards';
 
 import { ItemEditor } from '../components/ItemEditor';
 import { MissingItemScreen } from '../components/MissingItemScreen';
+import { type DraftHolder, useDraftHolder } from '../hooks/useDraftHolder';
+import type { ItemDraft } from '../itemDraft';
 import type { ItemParams } from '../routes';
 
 type EditorParams = ItemParams['ItemEditor'];
 
 export function ItemEditorScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'ItemEditor'>): ReactNode {
+  const draftHolder = useDraftHolder(params);
   return (
     <CollectionGate
       isModal
@@ -29,7 +31,7 @@ export function ItemEditorScreen({
         <ItemEditorSequence
           content={content}
           params={params}
-          onClearDraft={() => navigation.setParams({ draft: undefined })}
+          draftHolder={draftHolder}
         />
       )}
     </CollectionGate>
@@ -56,33 +58,34 @@ function getInitialItem(
     : createNewItem(containerId);
 }
 
+interface EditorStep {
+  item: Item | undefined;
+  restoredDraft?: ItemDraft;
+  previousItemName?: string;
+}
+
 /** Holds the item being edited. "Save and add another" replaces it, which starts a fresh form. */
 function ItemEditorSequence({
   content,
   params,
-  onClearDraft,
+  draftHolder,
 }: {
   content: CollectionContent;
   params: EditorParams;
-  onClearDraft: () => void;
+  draftHolder: DraftHolder;
 }): ReactNode {
-  const [item, setItem] = useState(
-    () => params.draft?.item ?? getInitialItem(content, params),
+  const [{ item, restoredDraft, previousItemName }, setStep] = useState(
+    (): EditorStep => {
+      const draft = draftHolder.getDraft();
+      return {
+        item: draft?.item ?? getInitialItem(content, params),
+        restoredDraft: draft,
+      };
+    },
   );
-  const [previousItemName, setPreviousItemName] = useState<string>();
 
-  // The saved item's editor can still write its draft until it unmounts.
-  const isDraftStale =
-    params.draft !== undefined && params.draft.item.id !== item?.id;
-  useEffect(() => {
-    if (isDraftStale) {
-      onClearDraft();
-    }
-  }, [isDraftStale, onClearDraft]);
-
-  function startNextItem(savedForm: ValidItemForm): void {
-    setPreviousItemName(savedForm.name);
-    setItem(createNewItem(savedForm.containerId));
+  function startNextItem({ containerId, name }: ValidItemForm): void {
+    setStep({ item: createNewItem(containerId), previousItemName: name });
   }
 
   if (!item) {
@@ -94,8 +97,9 @@ function ItemEditorSequence({
       content={content}
       item={item}
       isNew={params.itemId === undefined}
-      draft={isDraftStale ? undefined : params.draft}
+      restoredDraft={restoredDraft}
       previousItemName={previousItemName}
+      onDraftChange={draftHolder.setDraft}
       onAddAnother={startNextItem}
     />
   );

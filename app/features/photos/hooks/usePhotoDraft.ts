@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import {
   diffPhotos,
   type DraftPhoto,
-  isNewPhoto,
   isSamePhotoList,
   movePhoto,
+  type StoredPhotoDraft,
 } from '@app/features/photos/draft';
 import {
   createNewPhoto,
@@ -13,17 +13,16 @@ import {
 } from '@app/features/photos/temporaryPhotos';
 import { useRuntime } from '@app/redux/RuntimeProvider';
 import { useServices } from '@app/services';
-import type { ImageFile } from '@app/services/types';
 import type { EditDraft } from '@data/edits/types';
 import type { Photo } from '@data/model';
 
-export interface PhotoDraft {
-  photos: readonly DraftPhoto[];
+export interface PhotoDraft extends StoredPhotoDraft {
   /** Picked images that are still being resized. */
   preparingCount: number;
   isDirty: boolean;
-  /** Resolves to the number of `images` that could not be read. */
-  addImages(images: readonly ImageFile[]): Promise<number>;
+  /** Resolves to the number of `uris` that could not be read. */
+  addImages(uris: readonly string[]): Promise<number>;
+  setCameraOpenedAt(time: number | undefined): void;
   move(fromIndex: number, toIndex: number): void;
   remove(publicId: string): void;
   /**
@@ -38,53 +37,54 @@ export interface PhotoDraft {
 }
 
 /**
- * Holds an editor's photos. Nothing is queued before `save`, and unmounting discards the rest.
- * `restoredPhotos` is the draft's `photos` from before the system killed the app.
+ * Holds an editor's photos. Nothing is queued before `save`. The files of unsaved
+ * photos outlive an unmount, for a restored editor; deleting them is up to the caller.
  */
 export function usePhotoDraft(
-  itemPhotos: readonly Photo[] = [],
-  restoredPhotos: readonly DraftPhoto[] = itemPhotos,
+  itemPhotos: readonly Photo[],
+  restoredDraft: StoredPhotoDraft = { photos: itemPhotos },
 ): PhotoDraft {
   const services = useServices();
   const { photoQueue } = useRuntime();
   const [initialPhotos, setInitialPhotos] = useState(itemPhotos);
-  const [photos, setPhotos] = useState(restoredPhotos);
+  const [photos, setPhotos] = useState(restoredDraft.photos);
+  const [cameraOpenedAt, setCameraOpenedAt] = useState(
+    restoredDraft.cameraOpenedAt,
+  );
   const [preparingCount, setPreparingCount] = useState(0);
   // `save` waits for resizing, so it needs values newer than its render's.
   const latestPhotos = useRef(photos);
   const preparation = useRef<Promise<unknown>>(Promise.resolve());
-  const createdPhotos = useRef(restoredPhotos.filter(isNewPhoto));
+  const isMounted = useRef(true);
 
   useEffect(() => {
-    const temporaryPhotos = createdPhotos.current;
-    let isForeground = true;
-    const unsubscribe = services.appState.subscribe(nextIsForeground => {
-      isForeground = nextIsForeground;
-    });
+    isMounted.current = true;
     return () => {
-      unsubscribe();
-      // An unmount in the background means that Android destroyed the activity. The restored editor needs the files.
-      if (isForeground) {
-        void preparation.current.then(() =>
-          deleteTemporaryFiles(services, temporaryPhotos.splice(0)),
-        );
-      }
+      isMounted.current = false;
     };
-  }, [services]);
+  }, []);
 
+  /** Also deletes the files of the new photos that `nextPhotos` lacks. */
   function replacePhotos(nextPhotos: readonly DraftPhoto[]): void {
+    deleteTemporaryFiles(
+      services,
+      latestPhotos.current.filter(photo => !nextPhotos.includes(photo)),
+    );
     latestPhotos.current = nextPhotos;
     setPhotos(nextPhotos);
   }
 
   /** One at a time: each decoded camera image takes tens of megabytes. */
-  async function prepareImages(images: readonly ImageFile[]): Promise<number> {
+  async function prepareImages(uris: readonly string[]): Promise<number> {
     let unreadableCount = 0;
-    for (const image of images) {
+    for (const uri of uris) {
       try {
-        const photo = await createNewPhoto(services, image);
-        createdPhotos.current.push(photo);
-        replacePhotos([...latestPhotos.current, photo]);
+        const photo = await createNewPhoto(services, uri);
+        if (isMounted.current) {
+          replacePhotos([...latestPhotos.current, photo]);
+        } else {
+          deleteTemporaryFiles(services, [photo]);
+        }
       } catch {
         unreadableCount++;
       }
@@ -95,11 +95,17 @@ export function usePhotoDraft(
 
   return {
     photos,
+    cameraOpenedAt,
     preparingCount,
     isDirty: preparingCount > 0 || !isSamePhotoList(initialPhotos, photos),
-    addImages(images) {
-      setPreparingCount(count => count + images.length);
-      const result = preparation.current.then(() => prepareImages(images));
+    setCameraOpenedAt,
+    async addImages(uris) {
+      // Android destroyed the activity while the camera was open. The restored editor recovers the file.
+      if (!isMounted.current) {
+        return 0;
+      }
+      setPreparingCount(count => count + uris.length);
+      const result = preparation.current.then(() => prepareImages(uris));
       preparation.current = result;
       return result;
     },
@@ -121,7 +127,6 @@ export function usePhotoDraft(
       });
       setInitialPhotos([]);
       replacePhotos([]);
-      deleteTemporaryFiles(services, createdPhotos.current.splice(0));
     },
   };
 }

@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { PhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
-import { useServices } from '@app/services';
+import { type PhotoPickResult, useServices } from '@app/services';
 import { LIMITS } from '@data/limits';
 
 export type PhotoSource = 'camera' | 'library';
@@ -30,16 +30,45 @@ function describeUnreadablePhotos(count: number): Problem {
 
 /** Opens the camera or the library, and adds the result to `draft`. */
 export function usePhotoPicker(draft: PhotoDraft): PhotoPickerState {
-  const { crashReporter, photoPicker } = useServices();
+  const { cameraRecovery, clock, crashReporter, photoPicker } = useServices();
   const [problem, setProblem] = useState<Problem>({});
   const isPicking = useRef(false);
   const remainingCount =
     LIMITS.photosPerItem - draft.photos.length - draft.preparingCount;
 
+  async function addImages(uris: readonly string[]): Promise<Problem> {
+    return describeUnreadablePhotos(await draft.addImages(uris));
+  }
+
+  async function recoverPhoto(cameraOpenedAt: number): Promise<void> {
+    const uri = await cameraRecovery
+      .findPhotoUri(cameraOpenedAt)
+      .finally(() => draft.setCameraOpenedAt(undefined));
+    if (uri !== null) {
+      setProblem(await addImages([uri]));
+    }
+  }
+
+  const recoverInterruptedPhoto = useEffectEvent(() => {
+    if (draft.cameraOpenedAt !== undefined) {
+      recoverPhoto(draft.cameraOpenedAt).catch(error =>
+        crashReporter.captureError(error, { source: 'camera' }),
+      );
+    }
+  });
+  useEffect(() => recoverInterruptedPhoto(), []);
+
+  function takePhoto(): Promise<PhotoPickResult> {
+    draft.setCameraOpenedAt(clock.now());
+    return photoPicker
+      .takePhoto()
+      .finally(() => draft.setCameraOpenedAt(undefined));
+  }
+
   async function addFromSource(source: PhotoSource): Promise<Problem> {
     const result = await (
       source === 'camera'
-        ? photoPicker.takePhoto()
+        ? takePhoto()
         : photoPicker.choosePhotos(remainingCount)
     ).finally(() => {
       isPicking.current = false;
@@ -52,7 +81,7 @@ export function usePhotoPicker(draft: PhotoDraft): PhotoPickerState {
       case 'unavailable':
         return { error: UNAVAILABLE_TEXT[source] };
       case 'picked':
-        return describeUnreadablePhotos(await draft.addImages(result.photos));
+        return addImages(result.photos.map(photo => photo.uri));
     }
   }
 

@@ -2,17 +2,25 @@ import type { PhotoChanges } from '@app/features/photos/draft';
 import type { PhotoContext } from '@app/features/photos/queue/context';
 import { PhotoQueueWriter } from '@app/features/photos/queue/PhotoQueueWriter';
 import { PhotoUploader } from '@app/features/photos/queue/PhotoUploader';
-import type { PhotoQueue, QueuedPhoto } from '@app/features/photos/slice';
+import type {
+  PhotoQueue,
+  QueuedPhoto,
+  UploadFailure,
+  UploadState,
+} from '@app/features/photos/slice';
 import type { SessionTask } from '@app/features/session/SessionManager';
 import { saveEdits } from '@app/features/sync/editCommands';
 import { draftPhotoDelete, draftPhotoMove } from '@data/edits/drafts';
 import type { EditDraft } from '@data/edits/types';
 
-export interface ItemSave {
+interface ItemPhotoChanges {
   collectionId: string;
   itemId: string;
-  itemDrafts: readonly EditDraft[];
   changes: PhotoChanges;
+}
+
+export interface ItemSave extends ItemPhotoChanges {
+  itemDrafts: readonly EditDraft[];
 }
 
 function amendRecords(
@@ -82,26 +90,28 @@ export class PhotoQueueManager implements SessionTask {
 
   /** Stores an item's edits with the changes to its photos, or rejects and stores neither. */
   saveItem(save: ItemSave): Promise<void> {
-    const { collectionId, itemId, itemDrafts, changes } = save;
+    const { collectionId, itemDrafts, changes } = save;
     return this.changeQueue(async queue => {
-      const nextQueue = amendRecords(queue, changes);
-      for (const photo of changes.added) {
-        const { publicId, width, height, order } = photo;
-        nextQueue.push({
-          publicId,
-          width,
-          height,
-          order,
-          collectionId,
-          itemId,
-          path: await this.writer.storeFile(photo),
-          upload: { status: 'pending' },
-        });
-      }
+      const nextQueue = [
+        ...amendRecords(queue, changes),
+        ...(await this.storeAddedPhotos(save, { status: 'pending' })),
+      ];
       const drafts = [...itemDrafts, ...draftPhotoEdits(queue, save)];
       await this.writer.replaceQueue(nextQueue, () =>
         saveEdits(this.context, collectionId, drafts),
       );
+    });
+  }
+
+  /** Keeps the new photos of an editor that can no longer save, so that the user can share them. */
+  addFailedPhotos(
+    item: ItemPhotoChanges,
+    failure: UploadFailure,
+  ): Promise<void> {
+    return this.changeQueue(async queue => {
+      const upload = { status: 'failed', failure } as const;
+      const records = await this.storeAddedPhotos(item, upload);
+      await this.writer.replaceQueue([...queue, ...records]);
     });
   }
 
@@ -117,6 +127,32 @@ export class PhotoQueueManager implements SessionTask {
         queue.filter(record => record.publicId !== publicId),
       ),
     );
+  }
+
+  /** Copies the files of the added photos that are not queued yet, and returns their records. */
+  private async storeAddedPhotos(
+    { collectionId, itemId, changes }: ItemPhotoChanges,
+    upload: UploadState,
+  ): Promise<QueuedPhoto[]> {
+    const queuedIds = this.writer.getQueue().map(record => record.publicId);
+    const records: QueuedPhoto[] = [];
+    for (const photo of changes.added) {
+      const { publicId, width, height, order } = photo;
+      if (!queuedIds.includes(publicId)) {
+        const path = await this.writer.storeFile(photo);
+        records.push({
+          publicId,
+          width,
+          height,
+          order,
+          collectionId,
+          itemId,
+          path,
+          upload,
+        });
+      }
+    }
+    return records;
   }
 
   private async changeQueue(
