@@ -13,23 +13,28 @@ export interface TaskContext {
   onProgress: (fraction: number) => void;
 }
 
-/** The longest time that a task runs before the UI gets a turn. */
-const TIME_SLICE_MS = 50;
-const ROWS_PER_CHUNK = 100;
+/** How long a task runs before the UI gets a turn. With a garbage collection and a render, it stays under 100 ms. */
+const TIME_SLICE_MS = 30;
+/** A loop calls its checkpoint this often, because an `await` for each element would double its time on Hermes. */
+const CHUNK_DURATION_MS = 4;
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
 
 /** Yields at its first call and then once per time slice. Rejects after `signal` aborts. */
 export function createCheckpoint({
   signal,
   onProgress,
-}: TaskContext): Checkpoint {
+}: Partial<TaskContext> = {}): Checkpoint {
   let sliceEndTime = 0;
   return async fraction => {
     if (Date.now() >= sliceEndTime) {
-      onProgress(fraction);
-      await new Promise(resolve => setTimeout(resolve, 0));
+      onProgress?.(fraction);
+      await yieldToEventLoop();
       sliceEndTime = Date.now() + TIME_SLICE_MS;
     }
-    if (signal.aborted) {
+    if (signal?.aborted) {
       throw new Error('The task was aborted.');
     }
   };
@@ -46,13 +51,32 @@ export function scaleCheckpoint(
   return fraction => checkpoint(start + fraction * (end - start));
 }
 
-export async function forEachInChunks<Row>(
-  rows: readonly Row[],
+/** Like `Array.prototype.every`, with a call of `checkpoint` before each chunk of `elements`. */
+export async function everyInChunks<Element>(
+  elements: readonly Element[],
   checkpoint: Checkpoint,
-  visitRow: (row: Row) => void,
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
-    await checkpoint(start / rows.length);
-    rows.slice(start, start + ROWS_PER_CHUNK).forEach(row => visitRow(row));
+  predicate: (element: Element, index: number) => boolean,
+): Promise<boolean> {
+  let chunkEndTime = 0;
+  for (let index = 0; index < elements.length; index++) {
+    if (Date.now() >= chunkEndTime) {
+      await checkpoint(index / elements.length);
+      chunkEndTime = Date.now() + CHUNK_DURATION_MS;
+    }
+    if (!predicate(elements[index] as Element, index)) {
+      return false;
+    }
   }
+  return true;
+}
+
+export async function forEachInChunks<Element>(
+  elements: readonly Element[],
+  checkpoint: Checkpoint,
+  visit: (element: Element, index: number) => void,
+): Promise<void> {
+  await everyInChunks(elements, checkpoint, (element, index) => {
+    visit(element, index);
+    return true;
+  });
 }
