@@ -22,8 +22,6 @@ export interface Palette {
   /** Behind text that matches a search. */
   highlight: string;
   scrim: string;
-  switchTrack: string;
-  switchThumb: string;
 }
 
 export const lightPalette: Palette = {
@@ -47,8 +45,6 @@ export const lightPalette: Palette = {
   successFill: 'rgba(30, 112, 52, 0.1)',
   highlight: '#FFEC9E',
   scrim: 'rgba(0, 0, 0, 0.4)',
-  switchTrack: '#D9D9DC',
-  switchThumb: '#FFFFFF',
 };
 
 export const darkPalette: Palette = {
@@ -72,8 +68,6 @@ export const darkPalette: Palette = {
   successFill: 'rgba(76, 208, 107, 0.13)',
   highlight: '#5C4A00',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  switchTrack: '#3E3E40',
-  switchThumb: '#FFFFFF',
 };
 
 const DEFAULT_TINT = { light: '#1A5FD0', dark: '#5C9BFF' };

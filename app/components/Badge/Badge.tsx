@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
 
-import { useTheme } from '@app/theme';
-
-import { Text } from '../Text';
+import { typography, useTheme } from '@app/theme';
 
 const TONES = {
   neutral: { text: 'secondaryText', fill: 'fill' },
@@ -24,21 +23,27 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { text, fill } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
-      <Text
-        variant="badge"
-        color={text}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-    </View>
+    <PaperBadge
+      maxFontSizeMultiplier={1.4}
+      style={[
+        styles.badge,
+        { color: colors[text], backgroundColor: colors[fill] },
+      ]}
+    >
+      {label}
+    </PaperBadge>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 6, paddingVertical: 3.5, borderRadius: 4 },
-  label: { textTransform: 'uppercase' },
+  badge: {
+    ...typography.badge,
+    alignSelf: 'auto',
+    height: 'auto',
+    lineHeight: 14,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: 4,
+    textTransform: 'uppercase',
+  },
 });

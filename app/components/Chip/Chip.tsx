@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 
-import { createStylesHook, metrics } from '@app/theme';
+import { createStylesHook, metrics, useTheme } from '@app/theme';
 
 import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import { MAX_FONT_SCALE } from '../Text';
 import { Touchable } from '../Touchable';
 
 export interface ChipProps {
@@ -13,7 +14,7 @@ export interface ChipProps {
   /** When defined, the chip is a checkbox. */
   isSelected?: boolean;
   onPress?: () => void;
-  /** Adds a cross; pressing the chip then removes it. */
+  /** Adds a cross that removes the chip. */
   onRemove?: () => void;
   'aria-label'?: string;
 }
@@ -26,54 +27,88 @@ export function Chip({
   isSelected,
   onPress,
   onRemove,
-  'aria-label': accessibleLabel,
+  'aria-label': accessibleLabel = label,
 }: ChipProps): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
+  const isCheckbox = isSelected !== undefined;
+  const isButton = onPress !== undefined && !isCheckbox;
   const isFilled = isSelected === true || onRemove !== undefined;
   const color = isFilled ? 'onAccent' : 'text';
-  const leadingIcon = isSelected ? 'check' : icon;
-  const handlePress = onRemove ?? onPress;
-  const style = [styles.chip, isFilled && styles.filled];
-  const content = (
-    <>
-      {leadingIcon && <Icon name={leadingIcon} size={15} color={color} />}
-      <Text weight="500" color={color} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
-      {onRemove && <Icon name="close" size={14} color={color} />}
-    </>
+  const iconName = isSelected ? 'check' : icon;
+
+  const chip = (
+    <PaperChip
+      compact
+      accessibilityRole={isButton ? 'button' : 'text'}
+      accessibilityLabel={isButton ? accessibleLabel : undefined}
+      icon={
+        iconName && (() => <Icon name={iconName} size={15} color={color} />)
+      }
+      closeIcon={() => (
+        <View style={styles.removeTarget}>
+          <Icon name="close" size={14} color={color} />
+        </View>
+      )}
+      closeIconAccessibilityLabel={`Remove ${label}`}
+      selectedColor={colors[color]}
+      rippleColor={colors.strongFill}
+      hitSlop={HIT_SLOP}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      onPress={isButton ? () => onPress() : undefined}
+      onClose={onRemove && (() => onRemove())}
+      style={[styles.chip, isFilled && styles.filled]}
+      textStyle={[styles.label, onRemove && styles.removableLabel]}
+    >
+      {label}
+    </PaperChip>
   );
 
-  if (!handlePress) {
-    return <View style={style}>{content}</View>;
+  if (!isCheckbox) {
+    return chip;
   }
+  // Paper's chip cannot report a checked state.
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role="checkbox"
       aria-checked={isSelected}
-      aria-label={accessibleLabel ?? (onRemove ? `Remove ${label}` : label)}
+      aria-label={accessibleLabel}
       hitSlop={HIT_SLOP}
-      onPress={() => handlePress()}
-      style={style}
+      onPress={() => onPress?.()}
+      style={styles.checkbox}
     >
-      {content}
+      <View aria-hidden style={styles.inert}>
+        {chip}
+      </View>
     </Touchable>
   );
 }
 
+const CHIP_RADIUS = 100;
+
 const useStyles = createStylesHook(colors => ({
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    minHeight: 30,
     minWidth: metrics.touchTarget,
     maxWidth: 260,
-    paddingHorizontal: 12,
-    borderRadius: 100,
+    borderWidth: 0,
+    borderRadius: CHIP_RADIUS,
     backgroundColor: colors.strongFill,
   },
   filled: { backgroundColor: colors.accent },
-  label: { flexShrink: 1, fontSize: 14 },
+  label: {
+    flexGrow: 1,
+    marginVertical: 5,
+    letterSpacing: 0,
+    textAlign: 'center',
+  },
+  removableLabel: { marginRight: -5 },
+  removeTarget: {
+    width: metrics.touchTarget - 8,
+    height: metrics.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 2,
+  },
+  checkbox: { borderRadius: CHIP_RADIUS },
+  inert: { pointerEvents: 'none' },
 }));

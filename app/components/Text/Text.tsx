@@ -26,6 +26,9 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+/** Text follows the system's size setting up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -38,7 +41,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       // Unlike `View`, the native `Text` does not read `aria-live`.
       accessibilityLiveRegion={
         textProps['aria-live'] === 'polite' ? 'polite' : undefined

@@ -7,6 +7,8 @@ import {
 
 import { typography, useTheme } from '@app/theme';
 
+import { MAX_FONT_SCALE } from '../Text';
+
 export type TextInputHandle = NativeTextInput;
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -18,7 +20,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeTextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       {...inputProps}
