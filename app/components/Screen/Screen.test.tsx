@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { Screen, Text } from '@app/components';
+import { ModalSnackbarContext, Screen, Text } from '@app/components';
 import { renderComponent } from '@dev/testing/render';
 
 const detailScreen = (
@@ -27,3 +27,21 @@ it('shows its title in the bar only once the content has scrolled', async () => 
 
   expect(screen.getByRole('heading', { name: 'Écu' })).toBeOnTheScreen();
 });
+
+it.each([
+  { isModal: true, expectedCount: 1 },
+  { isModal: false, expectedCount: 0 },
+])(
+  'draws $expectedCount modal snackbar when isModal is $isModal',
+  async ({ isModal, expectedCount }) => {
+    await renderComponent(
+      <ModalSnackbarContext value={<Text>Item deleted</Text>}>
+        <Screen title="Edit item" isModal={isModal}>
+          <Text>Content</Text>
+        </Screen>
+      </ModalSnackbarContext>,
+    );
+
+    expect(screen.queryAllByText('Item deleted')).toHaveLength(expectedCount);
+  },
+);

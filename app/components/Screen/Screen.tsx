@@ -13,6 +13,8 @@ interface ScrollScreenProps extends ScreenOptions {
 
 /** Leaves room under the focused input for its suggestions or its error. */
 const KEYBOARD_GAP = 72;
+/** A modal screen's footer, one large button high, sits on top of the keyboard. */
+const KEYBOARD_GAP_WITH_FOOTER = KEYBOARD_GAP + 66;
 
 /** A screen with scrolling content that keeps the focused input above the keyboard. */
 export function Screen({
@@ -27,10 +29,11 @@ export function Screen({
         <KeyboardAwareScrollView
           contentContainerStyle={contentContainerStyle}
           onScroll={onScroll}
-          bottomOffset={KEYBOARD_GAP}
+          bottomOffset={
+            options.footer ? KEYBOARD_GAP_WITH_FOOTER : KEYBOARD_GAP
+          }
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
-
           refreshControl={
             onRefresh && (
               <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />

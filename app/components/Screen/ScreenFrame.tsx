@@ -16,6 +16,7 @@ import { createStylesHook, metrics } from '@app/theme';
 
 import { BackButton, Bar } from '../Bar';
 import { Text } from '../Text';
+import { ModalFooter } from './ModalFooter';
 import { useBackTarget } from './useBackTarget';
 
 export interface ScreenOptions {
@@ -78,14 +79,10 @@ export function ScreenFrame({
   const bottomInset = useBottomInset();
   const backTarget = useBackTarget(title);
   const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [width, setWidth] = useState(windowWidth);
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const gutter = Math.max(
-    ((measuredWidth || windowWidth) - maxWidth) / 2,
-    insets.left,
-    insets.right,
-  );
+  const gutter = Math.max((width - maxWidth) / 2, insets.left, insets.right);
   const gutterStyle = { paddingHorizontal: gutter };
   const isMaterial = Platform.OS === 'android';
   const hasLargeTitle = titleMode === 'large' && !isMaterial;
@@ -98,6 +95,9 @@ export function ScreenFrame({
       onPress={backTarget.goBack}
     />
   );
+  const paddedFooter = footer ? (
+    <View style={[gutterStyle, { paddingBottom: bottomInset }]}>{footer}</View>
+  ) : null;
 
   function onScrollOffsetChange(offset: number): void {
     setIsScrolled(offset > (isTitleInContent ? COLLAPSE_OFFSET : 0));
@@ -106,7 +106,10 @@ export function ScreenFrame({
   return (
     <View
       style={[styles.screen, style]}
-      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+      // A screen that is not displayed measures 0.
+      onLayout={event =>
+        setWidth(event.nativeEvent.layout.width || windowWidth)
+      }
     >
       <View
         style={[
@@ -147,11 +150,7 @@ export function ScreenFrame({
           onScrollOffsetChange,
         })}
       </View>
-      {footer ? (
-        <View style={[gutterStyle, { paddingBottom: bottomInset }]}>
-          {footer}
-        </View>
-      ) : null}
+      {isModal ? <ModalFooter>{paddedFooter}</ModalFooter> : paddedFooter}
     </View>
   );
 }

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { metrics } from '@app/theme';
+
+import { MAX_FONT_SCALE } from '../Text';
 
 export interface SnackbarProps {
   message: string;
@@ -23,11 +26,19 @@ export function Snackbar({
   bottomOffset = 0,
   onDismiss,
 }: SnackbarProps): ReactNode {
+  useAnnouncement(message);
   return (
     <PaperSnackbar
       visible
       duration={action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS}
-      action={action && { label: action.title, onPress: action.onPress }}
+      action={
+        action && {
+          label: action.title,
+          onPress: action.onPress,
+          maxFontSizeMultiplier: MAX_FONT_SCALE,
+        }
+      }
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onDismiss={onDismiss}
       wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
       style={styles.snackbar}

@@ -1,1 +1,2 @@
+export * from './modalSnackbar';
 export * from './Snackbar';
