@@ -19,7 +19,7 @@ export interface PrintedLabel {
 const RENDER_SCALE = 3;
 
 /** Renders each page of `pdf` as a PNG. */
-export async function renderPdf(pdf: Uint8Array): Promise<Buffer[]> {
+async function renderPdf(pdf: Uint8Array): Promise<Buffer[]> {
   const library = await PDFiumLibrary.init();
   const images: Buffer[] = [];
   for (const page of (await library.loadDocument(pdf)).pages()) {

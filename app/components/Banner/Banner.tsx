@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
-import { createStylesHook, metrics } from '@app/theme';
+import { createStylesHook, metrics, useIsLargeText } from '@app/theme';
 
 import { Button, IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
@@ -27,52 +27,65 @@ export function Banner({
   const styles = useStyles();
   useAnnouncement(tone === 'destructive' ? message : undefined);
   const color = tone === 'neutral' ? 'secondaryText' : tone;
+  // Beside the message, the action would leave it too narrow a column.
+  const isActionBelow = useIsLargeText() || onDismiss !== undefined;
+  const actionButton = action && (
+    <Button
+      {...action}
+      variant="secondary"
+      size="small"
+      style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+    />
+  );
   return (
     <View style={styles.banner}>
-      <Icon name={icon} size={19} color={color} />
-      <Text
-        role={tone === 'destructive' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="caption"
-        color={tone === 'accent' ? 'text' : color}
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && (
-        <Button
-          {...action}
-          variant="secondary"
-          size="small"
-          style={styles.action}
-        />
-      )}
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          color="secondaryText"
-          size={18}
-          onPress={onDismiss}
-          style={styles.dismiss}
-        />
-      )}
+      <View style={styles.line}>
+        <Icon name={icon} size={ICON_SIZE} color={color} />
+        <Text
+          role={tone === 'destructive' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={tone === 'accent' ? 'text' : color}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {!isActionBelow && actionButton}
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            color="secondaryText"
+            size={18}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </View>
+      {isActionBelow && actionButton}
     </View>
   );
 }
 
+const ICON_SIZE = 19;
+const GAP = 8;
+
 const useStyles = createStylesHook(colors => ({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
     marginHorizontal: metrics.margin,
     marginBottom: metrics.margin,
     paddingHorizontal: 12,
     borderRadius: metrics.cardRadius,
     backgroundColor: colors.surface,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   message: { flex: 1, paddingVertical: 11, lineHeight: 18 },
-  action: { maxWidth: '45%', marginVertical: 8 },
-  dismiss: { marginLeft: -8, marginRight: -12 },
+  actionBeside: { maxWidth: '45%', marginVertical: 8 },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    marginLeft: ICON_SIZE + GAP,
+    marginTop: -3,
+    marginBottom: 12,
+  },
+  dismiss: { marginLeft: -GAP, marginRight: -12 },
 }));

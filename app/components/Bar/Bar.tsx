@@ -19,7 +19,7 @@ export function Bar({ title, leading, actions }: BarProps): ReactNode {
   const isCentered = !isMaterial && Boolean(title);
   return (
     <View style={[styles.bar, isMaterial && styles.materialBar]}>
-      <View style={[styles.leading, isCentered && styles.balanced]}>
+      <View style={[styles.leading, !isMaterial && styles.growingLeading]}>
         {leading}
       </View>
       {title ? (
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   },
   materialBar: { minHeight: 64 },
   leading: { flexDirection: 'row', flexShrink: 1 },
-  balanced: { flex: 1, minWidth: metrics.touchTarget },
+  growingLeading: { flex: 1, minWidth: metrics.touchTarget },
   centeredTitle: { flexShrink: 1, maxWidth: '44%', marginHorizontal: 4 },
   materialTitle: {
     flex: 1,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { metrics } from '@app/theme';
 
@@ -77,10 +77,14 @@ export function CloseButton({
   );
 }
 
+/** With less room than this, only the first letters of a title would show. */
+const MIN_WIDTH_FOR_BACK_TITLE = 84;
+
 export function BackButton({
   title,
   onPress,
 }: Pick<BarButtonProps, 'title' | 'onPress'>): ReactNode {
+  const [hasRoomForTitle, setHasRoomForTitle] = useState(true);
   if (Platform.OS === 'android') {
     return (
       <IconButton
@@ -93,22 +97,33 @@ export function BackButton({
     );
   }
   return (
-    <Touchable
-      aria-label="Back"
-      onPress={() => onPress()}
-      style={[styles.button, styles.backButton]}
+    <View
+      style={styles.backArea}
+      onLayout={event =>
+        setHasRoomForTitle(
+          event.nativeEvent.layout.width >= MIN_WIDTH_FOR_BACK_TITLE,
+        )
+      }
     >
-      <Icon name="chevron-left" size={32} color="accent" />
-      <Text
-        variant="form"
-        color="accent"
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
-        style={styles.backTitle}
+      <Touchable
+        aria-label="Back"
+        onPress={() => onPress()}
+        style={[styles.button, styles.backButton]}
       >
-        {title}
-      </Text>
-    </Touchable>
+        <Icon name="chevron-left" size={32} color="accent" />
+        {hasRoomForTitle && (
+          <Text
+            variant="form"
+            color="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+            style={styles.backTitle}
+          >
+            {title}
+          </Text>
+        )}
+      </Touchable>
+    </View>
   );
 }
 
@@ -121,6 +136,7 @@ const styles = StyleSheet.create({
     borderRadius: metrics.touchTarget / 2,
   },
   textButton: { paddingHorizontal: 10 },
+  backArea: { flex: 1, flexDirection: 'row' },
   backButton: { flexShrink: 1, paddingRight: 6 },
   backTitle: { flexShrink: 1, marginLeft: -1 },
 });

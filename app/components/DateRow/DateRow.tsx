@@ -127,7 +127,7 @@ export function DateRow({
 
 const useStyles = createStylesHook(colors => ({
   dateButton: {
-    maxWidth: '50%',
+    maxWidth: '55%',
     marginRight: 6,
     marginVertical: 8,
     paddingHorizontal: 10,

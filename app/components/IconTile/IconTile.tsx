@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook, metrics } from '@app/theme';
@@ -15,7 +15,7 @@ export interface IconTileProps {
 
 const GLYPH_RATIO = 0.64;
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tint = 'gray',
   size = 44,
@@ -26,7 +26,7 @@ export function IconTile({
       <Icon name={icon} tint={tint} size={Math.round(size * GLYPH_RATIO)} />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   tile: {

@@ -15,7 +15,12 @@ export function InlineError({ message }: { message?: string }): ReactNode {
   }
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle" size={16} color="destructive" />
+      <Icon
+        allowFontScaling
+        name="alert-circle"
+        size={16}
+        color="destructive"
+      />
       <Text
         role="alert"
         aria-live="polite"

@@ -41,6 +41,7 @@ export function InputRow({
   );
   useCardError(error);
   const isStacked = layout === 'stacked';
+  const isBlank = inputProps.value === '' && !inputProps.placeholder;
   const labelColor = isStacked ? 'secondaryText' : 'text';
   // On Android, a right-aligned single-line input stops a swipe that starts on it from scrolling the form.
   const wrappingProps: TextInputProps | false = !isStacked &&
@@ -79,7 +80,11 @@ export function InputRow({
           scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           {...wrappingProps}
-          style={isStacked ? styles.stackedInput : styles.inlineInput}
+          style={
+            isStacked
+              ? styles.stackedInput
+              : [styles.inlineInput, isBlank && styles.blankInput]
+          }
         />
       </Pressable>
       {accessory}
@@ -99,4 +104,5 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
     textAlign: 'right',
   },
+  blankInput: { flexBasis: 0 },
 });

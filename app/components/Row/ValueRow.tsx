@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   inline: {
     flexWrap: 'wrap',
     alignContent: 'center',
-
     rowGap: 2,
     columnGap: 16,
     paddingVertical: 9,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, IconTile, Row, Text } from '@app/components';
 import { useServices } from '@app/services';
+import { useIsLargeText } from '@app/theme';
 import { resolveIcon } from '@data/appearance';
 import { formatValue } from '@data/formatting';
 import type { Collection } from '@data/model';
@@ -21,6 +22,7 @@ export function FieldPreview({
   collection,
 }: FieldPreviewProps): ReactNode {
   const { locale } = useServices();
+  const isLargeText = useIsLargeText();
   const [label, type, format] = useWatch({
     control,
     name: ['label', 'type', 'format'],
@@ -43,7 +45,7 @@ export function FieldPreview({
             align="right"
             tabular
             numberOfLines={2}
-            style={styles.value}
+            style={!isLargeText && styles.value}
           >
             {formatValue(
               { type, format },

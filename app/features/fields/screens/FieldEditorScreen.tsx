@@ -19,6 +19,7 @@ import { CollectionGate } from '@app/features/collections/components/CollectionG
 import { useSaveEdits } from '@app/features/sync/hooks';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
+import { useIsLargeText } from '@app/theme';
 import { createBlankField } from '@data/defaults';
 import {
   draftFieldCreate,
@@ -80,6 +81,8 @@ function FieldEditor({
     isDirty: formState.isDirty,
     describeError: getErrorText,
   });
+  // With large text, the preview and the keyboard would leave no room for the form.
+  const isPreviewPinned = !useIsLargeText();
   const collectionId = content.collection.id;
 
   function changeType(nextType: FieldType): void {
@@ -120,15 +123,17 @@ function FieldEditor({
     }
   }
 
+  const preview = (
+    <FieldPreview control={control} collection={content.collection} />
+  );
   return (
     <EditorScreen
       title={openedField ? 'Edit field' : 'New field'}
       editor={editor}
-      pinnedHeader={
-        <FieldPreview control={control} collection={content.collection} />
-      }
+      pinnedHeader={isPreviewPinned && preview}
       onSave={handleSubmit(saveField)}
     >
+      {!isPreviewPinned && preview}
       <Card
         footer={openedField ? undefined : "The type can't be changed later."}
       >
