@@ -12,7 +12,7 @@ export function CollectionSearchButton({
   collection: Collection;
 }): ReactNode {
   const navigation = useNavigation();
-  const [scanner, openScanner] = useScanSearch(openSearch);
+  const [scanner, scanCode] = useScanSearch();
 
   function openSearch(query?: string): void {
     navigation.navigate('Search', { collectionId: collection.id, query });
@@ -23,7 +23,7 @@ export function CollectionSearchButton({
       <SearchButton
         placeholder={`Search ${collection.name}`}
         onPress={openSearch}
-        onScan={openScanner}
+        onScan={() => scanCode(openSearch)}
       />
       {scanner}
     </>

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { Banner, EmptyState, SearchField, Sheet } from '@app/components';
+import { Banner, EmptyState, Sheet } from '@app/components';
 import { useCollectionContent } from '@app/features/sync/hooks';
 import { useServices } from '@app/services';
 
 import { ContainerTree } from './ContainerTree';
+import { QueryField } from './QueryField';
 
 export interface ContainerPickerProps {
   collectionId: string;
@@ -50,11 +51,7 @@ export function ContainerPicker({
 
   return (
     <Sheet title={title} size="full" onClose={onClose}>
-      <SearchField
-        placeholder="Find a container"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <QueryField placeholder="Find a container" onQueryChange={setQuery} />
       {error !== undefined && (
         <Banner icon="alert-circle" tone="destructive" message={error} />
       )}

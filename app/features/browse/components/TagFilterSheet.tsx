@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
-import { CardCell, EmptyState, Row, SearchField, Sheet } from '@app/components';
+import { CardCell, EmptyState, Row, Sheet } from '@app/components';
 import { useServices } from '@app/services';
 import { formatCount } from '@data/numbers';
 import type { TagCount } from '@data/tags';
 import { foldText } from '@data/text';
+
+import { QueryField } from './QueryField';
 
 interface TagFilterSheetProps {
   tagCounts: readonly TagCount[];
@@ -26,11 +28,7 @@ export function TagFilterSheet({
 
   return (
     <Sheet title="Filter by tag" size="full" onClose={onClose}>
-      <SearchField
-        placeholder="Find a tag"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <QueryField placeholder="Find a tag" onQueryChange={setQuery} />
       <FlashList
         key={term}
         data={matches}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, SearchField } from '@app/components';
+import { Button, EmptyState } from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import type {
   RouteParams,
@@ -11,6 +11,7 @@ import type {
 } from '@app/navigation/types';
 import type { CollectionContent } from '@data/model';
 
+import { QueryField } from '../components/QueryField';
 import { ResultsScreen } from '../components/ResultsScreen';
 import { usePreparedSearch } from '../hooks/usePreparedSearch';
 import { useScanSearch } from '../hooks/useScanSearch';
@@ -25,9 +26,7 @@ interface SearchViewProps {
 function SearchView({ content, params }: SearchViewProps): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const [query, setQuery] = useState(params.query ?? '');
-  // The input updates first, and the results follow in a render that the next keystroke can interrupt.
-  const deferredQuery = useDeferredValue(query);
-  const [scanner, openScanner] = useScanSearch(setQuery);
+  const [scanner, scanCode] = useScanSearch();
   usePreparedSearch(content);
   const { collection } = content;
 
@@ -38,21 +37,21 @@ function SearchView({ content, params }: SearchViewProps): ReactNode {
         title: TITLE,
         pinnedHeader: (
           <>
-            <SearchField
-              onScan={openScanner}
+            <QueryField
               autoFocus={
                 params.query === undefined && params.tags === undefined
               }
               placeholder={`Search ${collection.name}`}
-              value={query}
-              onChangeText={setQuery}
+              initialQuery={params.query}
+              onQueryChange={setQuery}
+              onScan={scanCode}
               style={styles.field}
             />
             {scanner}
           </>
         ),
       }}
-      query={deferredQuery}
+      query={query}
       initialTags={params.tags}
       prompt={
         <EmptyState
