@@ -1,27 +1,16 @@
 import type { Container, Item } from '@data/model';
 
-interface CardPosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
+/**
+ * One cell of the virtualised list: containers, then the items' header, then items
+ * or grid rows. An item is its own entry, so that an edit allocates nothing per item.
+ */
+export type ListEntry =
+  | { type: 'container'; id: string; container: Container }
+  | { type: 'itemHeader'; id: string }
+  | { type: 'gridRow'; id: string; items: readonly Item[] }
+  | (Item & { type?: undefined });
 
-/** One cell of the virtualised list: containers, then the items' header, then item rows or grid rows. */
-export type ListEntry = { key: string } & (
-  | ({ type: 'container'; container: Container } & CardPosition)
-  | { type: 'itemHeader' }
-  | ({ type: 'item'; item: Item } & CardPosition)
-  | { type: 'gridRow'; items: readonly Item[] }
-);
-
-function buildItemEntries(items: readonly Item[]): ListEntry[] {
-  return items.map((item, index) => ({
-    type: 'item',
-    key: item.id,
-    item,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
-  }));
-}
+const ITEM_HEADER: ListEntry = { type: 'itemHeader', id: 'itemHeader' };
 
 function buildGridEntries(
   items: readonly Item[],
@@ -30,7 +19,7 @@ function buildGridEntries(
   const rowCount = Math.ceil(items.length / columnCount);
   return Array.from({ length: rowCount }, (_, index) => ({
     type: 'gridRow',
-    key: `gridRow-${index}`,
+    id: `gridRow-${index}`,
     items: items.slice(index * columnCount, (index + 1) * columnCount),
   }));
 }
@@ -41,17 +30,14 @@ export function buildListEntries(
   items: readonly Item[],
   columnCount?: number,
 ): ListEntry[] {
-  const containerEntries = containers.map((container, index): ListEntry => ({
-    type: 'container',
-    key: container.id,
-    container,
-    isFirst: index === 0,
-    isLast: index === containers.length - 1,
-  }));
-  return containerEntries.concat(
-    { type: 'itemHeader', key: 'itemHeader' },
-    columnCount === undefined
-      ? buildItemEntries(items)
-      : buildGridEntries(items, columnCount),
-  );
+  return containers
+    .map((container): ListEntry => ({
+      type: 'container',
+      id: container.id,
+      container,
+    }))
+    .concat(
+      ITEM_HEADER,
+      columnCount === undefined ? items : buildGridEntries(items, columnCount),
+    );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, Watch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -43,7 +43,6 @@ export function BulkTagSheet({
     resolver,
     defaultValues: { tag: '' },
   });
-  const typedTag = useWatch({ control, name: 'tag' });
   const currentTags = countTags(items).slice(0, REMOVABLE_TAG_COUNT);
   const formatItemCount = (count: number): string =>
     formatQuantity(count, 'item', locale);
@@ -98,9 +97,15 @@ export function BulkTagSheet({
           returnKeyType="done"
           onSubmitEditing={() => void addTag()}
         />
-        <SuggestionRow
-          suggestions={suggestTags(content, typedTag, [typedTag])}
-          onSelect={tag => setValue('tag', tag, { shouldValidate: true })}
+        <Watch
+          control={control}
+          name="tag"
+          render={typedTag => (
+            <SuggestionRow
+              suggestions={suggestTags(content, typedTag, [typedTag])}
+              onSelect={tag => setValue('tag', tag, { shouldValidate: true })}
+            />
+          )}
         />
       </Card>
     </FormSheet>

@@ -4,10 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { Card, CardFooter, EmptyState, IconTile, Row } from '@app/components';
 import { useServices } from '@app/services';
-import { listContainerItems, listItemsWithin } from '@data/itemIndex';
+import {
+  countItemsWithin,
+  listContainerItems,
+  listItemsWithin,
+} from '@data/itemIndex';
 import type { CollectionContent } from '@data/model';
 import { formatQuantity } from '@data/numbers';
 import { hasRole } from '@data/roles';
+import { listTotalFields } from '@data/totals';
 import { listChildren } from '@data/tree';
 
 import { describeTotals } from '../itemText';
@@ -24,18 +29,18 @@ export function ContainerFooter({
 }: ContainerFooterProps): ReactNode {
   const navigation = useNavigation();
   const { locale } = useServices();
-  const itemsWithin = useMemo(
-    () => listItemsWithin(content, containerId),
-    [containerId, content],
-  );
+  const { collection, containers, fields } = content;
   const totalTexts = useMemo(
-    () => describeTotals(itemsWithin, content.fields, locale),
-    [content.fields, itemsWithin, locale],
+    () =>
+      listTotalFields(fields).length === 0
+        ? []
+        : describeTotals(listItemsWithin(content, containerId), fields, locale),
+    [containerId, content, fields, locale],
   );
-  const { collection, containers } = content;
+  const itemCount = countItemsWithin(content, containerId);
   const ownItemCount = listContainerItems(content, containerId).length;
 
-  if (itemsWithin.length === 0) {
+  if (itemCount === 0) {
     const hasChildren = listChildren(containers, containerId).length > 0;
     const writerMessage = hasChildren
       ? 'Add an item here, or open a container and add it there.'
@@ -54,9 +59,9 @@ export function ContainerFooter({
     );
   }
 
-  const countText = formatQuantity(itemsWithin.length, 'item', locale);
+  const countText = formatQuantity(itemCount, 'item', locale);
   const scopeText =
-    ownItemCount === itemsWithin.length ? countText : `${countText} in total`;
+    ownItemCount === itemCount ? countText : `${countText} in total`;
   return (
     <>
       {ownItemCount === 0 && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Stepper, useDialogs } from '@app/components';
 import { useGetCollectionContent } from '@app/features/sync/hooks';
@@ -10,7 +10,7 @@ import { getItem } from '@data/shards';
 
 import { useSaveAction } from '../hooks/useSaveAction';
 
-export interface CountStepperProps {
+interface CountStepperProps {
   collectionId: string;
   item: Item;
   field: Field;
@@ -18,7 +18,7 @@ export interface CountStepperProps {
   onRemoved?: () => void;
 }
 
-export function CountStepper({
+export const CountStepper = memo(function CountStepper({
   collectionId,
   item,
   field,
@@ -65,4 +65,4 @@ export function CountStepper({
       onStep={delta => void stepBy(delta)}
     />
   );
-}
+});

@@ -1,4 +1,10 @@
-import type { ReactNode } from 'react';
+import {
+  type Dispatch,
+  memo,
+  type ReactNode,
+  type SetStateAction,
+  useCallback,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup, useDialogs } from '@app/components';
@@ -25,7 +31,7 @@ interface FilterBarProps {
   /** The current results. Only their tags are offered, so that no chip leads to an empty list. */
   items: readonly Item[];
   criteria: Criteria;
-  onChange: (criteria: Criteria) => void;
+  onChange: Dispatch<SetStateAction<Criteria>>;
 }
 
 const TAG_CHIP_COUNT = 12;
@@ -34,6 +40,20 @@ const TAG_CHIP_COUNT = 12;
 function getFilterKey(filter: ItemFilter): string {
   return filter.type === 'incomplete' ? filter.type : filter.fieldId;
 }
+
+const TagChip = memo(function TagChip({
+  tag,
+  isSelected,
+  onToggle,
+}: {
+  tag: string;
+  isSelected: boolean;
+  onToggle: (tag: string) => void;
+}): ReactNode {
+  return (
+    <Chip label={tag} isSelected={isSelected} onPress={() => onToggle(tag)} />
+  );
+});
 
 /** One line of chips: the field filters, the chosen tags, and the tags that narrow the results further. */
 export function FilterBar({
@@ -62,12 +82,16 @@ export function FilterBar({
     onChange({ tags, filters: [...listOtherFilters(filter), filter] });
   }
 
-  function toggleTag(tag: string): void {
-    const nextTags = tags.includes(tag)
-      ? tags.filter(other => other !== tag)
-      : [...tags, tag];
-    onChange({ tags: nextTags, filters });
-  }
+  const toggleTag = useCallback(
+    (tag: string) =>
+      onChange(current => ({
+        ...current,
+        tags: current.tags.includes(tag)
+          ? current.tags.filter(other => other !== tag)
+          : [...current.tags, tag],
+      })),
+    [onChange],
+  );
 
   function openFilterSheet(field: Field): void {
     const FilterSheet =
@@ -136,11 +160,11 @@ export function FilterBar({
           );
         })}
         {chipTags.map(tag => (
-          <Chip
+          <TagChip
             key={tag}
-            label={tag}
+            tag={tag}
             isSelected={tags.includes(tag)}
-            onPress={() => toggleTag(tag)}
+            onToggle={toggleTag}
           />
         ))}
         {otherTags.length > TAG_CHIP_COUNT && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import {
+  memo,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -49,6 +50,18 @@ interface ItemListScreenProps {
 }
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+
+const ItemCell = memo(function ItemCell({
+  isFirst,
+  isLast,
+  ...rowProps
+}: ItemRowProps & { isFirst: boolean; isLast: boolean }): ReactNode {
+  return (
+    <CardCell isFirst={isFirst} isLast={isLast}>
+      <ItemRow {...rowProps} />
+    </CardCell>
+  );
+});
 
 /** Containers and items in one virtualised list, with the remembered sort and layout, and selection mode. */
 export function ItemListScreen({
@@ -111,43 +124,41 @@ export function ItemListScreen({
     };
   }
 
-  function renderEntry(entry: ListEntry): ReactElement {
+  function renderEntry(entry: ListEntry, index: number): ReactElement {
     switch (entry.type) {
-      case 'container':
+      case 'container': {
+        const isLast = index === containers.length - 1;
         return (
-          <View style={entry.isLast && styles.lastContainer}>
-            <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
+          <View style={isLast && styles.lastContainer}>
+            <CardCell isFirst={index === 0} isLast={isLast}>
               {renderContainer(entry.container)}
             </CardCell>
           </View>
         );
+      }
       case 'itemHeader':
         return <View>{itemHeader}</View>;
-      case 'item':
-        return (
-          <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
-            <ItemRow
-              {...getItemProps(entry.item)}
-              editableCollectionId={canEdit ? collectionId : undefined}
-              path={
-                hasPaths
-                  ? formatPath(content, entry.item.containerId)
-                  : undefined
-              }
-            />
-          </CardCell>
-        );
       case 'gridRow':
         return (
           <View style={styles.gridRow}>
-            {entry.items.map((item, index) => (
+            {entry.items.map((item, columnIndex) => (
               <ItemTile
-                key={index}
+                key={columnIndex}
                 {...getItemProps(item)}
                 size={grid.tileSize}
               />
             ))}
           </View>
+        );
+      default:
+        return (
+          <ItemCell
+            {...getItemProps(entry)}
+            isFirst={entry === sortedItems[0]}
+            isLast={index === entries.length - 1}
+            editableCollectionId={canEdit ? collectionId : undefined}
+            path={hasPaths ? formatPath(content, entry.containerId) : undefined}
+          />
         );
     }
   }
@@ -196,9 +207,9 @@ export function ItemListScreen({
         }
         list={{
           data: entries,
-          keyExtractor: entry => entry.key,
-          getItemType: entry => entry.type,
-          renderItem: ({ item: entry }) => renderEntry(entry),
+          keyExtractor: entry => entry.id,
+          getItemType: entry => entry.type ?? 'item',
+          renderItem: ({ item: entry, index }) => renderEntry(entry, index),
           ListFooterComponent: <>{listFooter}</>,
           refreshing: isRefreshing,
           onRefresh: () => void refresh(),

@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import { useIsTablet } from '@app/hooks/useIsTablet';
+import { metrics } from '@app/theme';
 
 export const GRID_GAP = 10;
 
 const MINIMUM_PHONE_TILE_SIZE = 104;
 const MINIMUM_TABLET_TILE_SIZE = 140;
 const MINIMUM_COLUMN_COUNT = 2;
-/** A phone's content width, used until the first layout. */
-const INITIAL_WIDTH = 358;
 
 export interface GridMetrics {
   columnCount: number;
@@ -19,7 +18,9 @@ export interface GridMetrics {
 }
 
 export function useGridMetrics(): GridMetrics {
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const windowWidth = useWindowDimensions().width;
+  // This is exact on a phone, whose first layout then needs no second render.
+  const [width, setWidth] = useState(windowWidth - 2 * metrics.margin);
   const minimumTileSize = useIsTablet()
     ? MINIMUM_TABLET_TILE_SIZE
     : MINIMUM_PHONE_TILE_SIZE;

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Screen } from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
-import { useCollections } from '@app/features/sync/hooks';
 import { useIsTablet } from '@app/hooks/useIsTablet';
 import type { ScreenProps } from '@app/navigation/types';
 
@@ -17,12 +16,9 @@ export function ContainerScreen({
 }: ScreenProps<'Container'>): ReactNode {
   const { collectionId, containerId } = route.params;
   const isTablet = useIsTablet();
-  const collectionName = useCollections().find(
-    ({ id }) => id === collectionId,
-  )?.name;
 
   return (
-    <CollectionGate collectionId={collectionId} title={collectionName ?? ''}>
+    <CollectionGate collectionId={collectionId}>
       {content => (
         <View style={styles.split}>
           {isTablet && (

@@ -1,10 +1,11 @@
-import { type ReactNode, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import { RoleBadge, Row, Text } from '@app/components';
 import { CoverTile } from '@app/features/photos/components';
 import { getCoverPhotoIds } from '@app/features/photos/covers';
 import { SyncIcon } from '@app/features/sync/components';
-import { useCollectionContent, useSyncStatus } from '@app/features/sync/hooks';
+import { useSyncStatus } from '@app/features/sync/hooks';
 import { useToday } from '@app/hooks/useToday';
 import { useServices } from '@app/services';
 import { resolveIcon } from '@data/appearance';
@@ -12,22 +13,23 @@ import { listDueItems } from '@data/dueDates';
 import type { Collection } from '@data/model';
 import { formatCount, formatQuantity } from '@data/numbers';
 
+import { useDisplayedContent } from '../hooks/useDisplayedContent';
+
 interface CollectionRowProps {
   collection: Collection;
-  onPress: () => void;
 }
 
 function preventWrapping(text: string): string {
   return text.replace(/ /g, '\u00A0');
 }
 
-export function CollectionRow({
+export const CollectionRow = memo(function CollectionRow({
   collection,
-  onPress,
 }: CollectionRowProps): ReactNode {
+  const navigation = useNavigation();
   const { locale } = useServices();
   const today = useToday();
-  const content = useCollectionContent(collection.id);
+  const content = useDisplayedContent(collection.id);
   const { pendingCount } = useSyncStatus(collection.id);
   const dueItems = useMemo(
     () => (content ? listDueItems(content, today) : []),
@@ -79,7 +81,12 @@ export function CollectionRow({
           <SyncIcon collectionId={collection.id} />
         </>
       }
-      onPress={onPress}
+      onPress={() =>
+        navigation.navigate('Container', {
+          collectionId: collection.id,
+          containerId: null,
+        })
+      }
     />
   );
-}
+});

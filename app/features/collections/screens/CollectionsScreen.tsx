@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   ActionRow,
-  Banner,
   Card,
   ErrorState,
   IconButton,
@@ -17,24 +16,20 @@ import {
   useCollections,
   useIsOnline,
   useRefresh,
-  useSyncStatus,
 } from '@app/features/sync/hooks';
 import type { ScreenProps } from '@app/navigation/types';
-import { useServices } from '@app/services';
 import type { Collection } from '@data/model';
-import { formatQuantity } from '@data/numbers';
 
 import { CollectionRow } from '../components/CollectionRow';
 import { FirstCollectionGuide } from '../components/FirstCollectionGuide';
+import { NotSavedBanner } from '../components/NotSavedBanner';
 
 export function CollectionsScreen({
   navigation,
 }: ScreenProps<'Collections'>): ReactNode {
-  const { locale } = useServices();
   const collections = useCollections();
   const { status } = useCollectionListLoadState();
   const isOnline = useIsOnline();
-  const { notSavedCount } = useSyncStatus();
   const { isRefreshing, refresh } = useRefresh();
   const hasCollections = collections.length > 0;
 
@@ -51,16 +46,7 @@ export function CollectionsScreen({
       sectionCollections.length > 0 && (
         <Card title={title}>
           {sectionCollections.map(collection => (
-            <CollectionRow
-              key={collection.id}
-              collection={collection}
-              onPress={() =>
-                navigation.navigate('Container', {
-                  collectionId: collection.id,
-                  containerId: null,
-                })
-              }
-            />
+            <CollectionRow key={collection.id} collection={collection} />
           ))}
         </Card>
       )
@@ -142,18 +128,7 @@ export function CollectionsScreen({
     >
       <View style={styles.titleSpacer} />
       <OfflineBanner />
-      {notSavedCount > 0 && (
-        <Banner
-          icon="cloud-alert-outline"
-          tone="destructive"
-          message={`${formatQuantity(notSavedCount, 'change', locale)} not saved.`}
-          action={{
-            title: 'Review',
-            onPress: () => navigation.navigate('NotSaved'),
-          }}
-        />
-      )}
-
+      <NotSavedBanner />
       {collections.map(collection => (
         <NewReaderBanner key={collection.id} collection={collection} />
       ))}
