@@ -35,3 +35,31 @@ textarea {
 [role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* The preview has the bars of iOS, so it draws the switch of iOS too: a track, then a thumb. */
+:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+    background: light-dark(#d9d9dc, #3e3e40) !important;
+  }
+
+  > div:nth-child(2) {
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(1) {
+    background: light-dark(#1a5fd0, #5c9bff) !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}
