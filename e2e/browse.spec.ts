@@ -106,6 +106,31 @@ test('check 6: a search from the root finds a field value three containers deep'
   await expect(page.getByTestId('search-match')).toHaveText('Marianne');
 });
 
+test('keystrokes that arrive while results render still give the final results', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  const items = Array.from({ length: 100 }, (_, index) => ({
+    name: `Coin ${index + 1}`,
+  }));
+  await seedCollection(ana, { name: 'Coins', items });
+  const { page } = await openDevice(ana);
+  await openCollection(page, 'Coins');
+  await getButton(page, 'Search Coins').click();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  // Each delay puts the second keystroke at another stage of the first one's render.
+  for (const delay of [0, 20, 40, 80]) {
+    await page.getByRole('searchbox').pressSequentially('co 42', { delay });
+
+    await expect(getItemRows(page)).toHaveText([/Coin 42/]);
+    await getButton(page, 'Clear search').click();
+    await page.getByText('Find anything').waitFor();
+  }
+});
+
 test('Undo restores a deleted container with its contents, also on the server', async ({
   createUser,
   openDevice,

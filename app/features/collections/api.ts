@@ -1,28 +1,25 @@
 import { serverApi } from '@app/api/serverApi';
 
-export const {
-  useDeleteCollectionMutation,
-
-  useSetVisibilityMutation,
-} = serverApi.injectEndpoints({
-  endpoints: build => ({
-    setVisibility: build.mutation<
-      unknown,
-      { collectionId: string; isPublic: boolean }
-    >({
-      query: ({ collectionId, isPublic }) => ({
-        url: `/collections/${collectionId}`,
-        method: 'PATCH',
-        data: { isPublic },
+export const { useDeleteCollectionMutation, useSetVisibilityMutation } =
+  serverApi.injectEndpoints({
+    endpoints: build => ({
+      setVisibility: build.mutation<
+        unknown,
+        { collectionId: string; isPublic: boolean }
+      >({
+        query: ({ collectionId, isPublic }) => ({
+          url: `/collections/${collectionId}`,
+          method: 'PATCH',
+          data: { isPublic },
+        }),
+        invalidatesTags: ['Explore'],
       }),
-      invalidatesTags: ['Explore'],
-    }),
-    deleteCollection: build.mutation<unknown, string>({
-      query: collectionId => ({
-        url: `/collections/${collectionId}`,
-        method: 'DELETE',
+      deleteCollection: build.mutation<unknown, string>({
+        query: collectionId => ({
+          url: `/collections/${collectionId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Explore'],
       }),
-      invalidatesTags: ['Explore'],
     }),
-  }),
-});
+  });

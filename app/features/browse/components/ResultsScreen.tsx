@@ -10,8 +10,6 @@ import {
 } from 'react';
 
 import {
-  Button,
-  EmptyState,
   MoreButton,
   type ScreenOptions,
   SectionHeader,
@@ -30,6 +28,7 @@ import type { ListEntry } from '../listEntries';
 import { ContainerRow } from './ContainerRow';
 import { type Criteria, FilterBar } from './FilterBar';
 import { ItemListScreen } from './ItemListScreen';
+import { NoResults } from './NoResults';
 import { ResultsHeader } from './ResultsHeader';
 
 interface ResultsScreenProps {
@@ -44,45 +43,6 @@ interface ResultsScreenProps {
 
 const NO_ITEMS: readonly Item[] = [];
 const NO_CRITERIA: Criteria = { tags: [], filters: [] };
-
-function NoResults({
-  isNarrowed,
-  onClearFilters,
-}: {
-  isNarrowed: boolean;
-  onClearFilters?: () => void;
-}): ReactNode {
-  if (!isNarrowed) {
-    return (
-      <EmptyState
-        icon="cube-outline"
-        tint="gray"
-        title="No items yet"
-        message="Items from every container show here."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="magnify"
-      tint="gray"
-      title="No results"
-      message={
-        onClearFilters
-          ? 'Nothing matches all of these filters.'
-          : 'Check the spelling, or try fewer words.'
-      }
-    >
-      {onClearFilters && (
-        <Button
-          title="Clear filters"
-          variant="secondary"
-          onPress={onClearFilters}
-        />
-      )}
-    </EmptyState>
-  );
-}
 
 /** The items of the whole collection that match a query, tags and field filters. */
 export function ResultsScreen({

@@ -1,9 +1,12 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 
 import { useShowNotice } from '@app/features/sync/hooks';
 import type { EditDraft } from '@data/edits/types';
 
-import { SaveProgress } from '../components/SaveProgress';
+import {
+  SaveProgress,
+  type SaveProgressHandle,
+} from '../components/SaveProgress';
 import { useSaveAction } from './useSaveAction';
 
 /** Resolves to whether the drafts were stored. It never rejects. */
@@ -19,7 +22,7 @@ const PROGRESS_EDIT_COUNT = 500;
 export function useBulkSave(collectionId: string): [ReactNode, BulkSave] {
   const saveAction = useSaveAction(collectionId);
   const showNotice = useShowNotice();
-  const [progress, setProgress] = useState<number>();
+  const panelRef = useRef<SaveProgressHandle>(null);
 
   const saveBulk = useCallback<BulkSave>(
     async (drafts, undoMessage) => {
@@ -28,17 +31,16 @@ export function useBulkSave(collectionId: string): [ReactNode, BulkSave] {
         return true;
       }
       const onProgress =
-        drafts.length >= PROGRESS_EDIT_COUNT ? setProgress : undefined;
+        drafts.length >= PROGRESS_EDIT_COUNT
+          ? panelRef.current?.setProgress
+          : undefined;
       onProgress?.(0);
       const isSaved = await saveAction(drafts, { undoMessage, onProgress });
-      setProgress(undefined);
+      onProgress?.(undefined);
       return isSaved;
     },
     [saveAction, showNotice],
   );
 
-  return [
-    progress !== undefined && <SaveProgress progress={progress} />,
-    saveBulk,
-  ];
+  return [<SaveProgress ref={panelRef} />, saveBulk];
 }

@@ -1,33 +1,33 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useServices } from '@app/services';
+import { createCheckpoint, everyInChunks } from '@data/checkpoint';
 import type { CollectionContent } from '@data/model';
 import { prepareSearch } from '@data/search';
+import { countItems } from '@data/shards';
 
-/** The longest that one batch keeps the JavaScript thread. */
-const BATCH_DURATION_MS = 12;
+/** Up to this many items, a query can build the search texts without a noticeable pause. */
+const SMALL_ITEM_COUNT = 200;
 
-/** Builds the search texts in short batches, so that the first keystroke finds them cached. */
-export function usePreparedSearch({
-  fields,
-  itemShards,
-}: CollectionContent): void {
-  const { clock } = useServices();
+/** Builds the search texts in chunks. Returns whether a query can now run without blocking the UI. */
+export function usePreparedSearch(content: CollectionContent): boolean {
+  const { fields, itemShards } = content;
+  const [isPrepared, setIsPrepared] = useState(
+    () => countItems(content) <= SMALL_ITEM_COUNT,
+  );
+
   useEffect(() => {
-    const remainingShards = [...itemShards];
-    let cancelTimer = clock.setTimeout(prepareBatch, 0);
-
-    function prepareBatch(): void {
-      const deadline = clock.now() + BATCH_DURATION_MS;
-      while (clock.now() < deadline) {
-        const shard = remainingShards.pop();
-        if (!shard) {
-          return;
-        }
-        prepareSearch(fields, shard);
-      }
-      cancelTimer = clock.setTimeout(prepareBatch, 0);
+    if (isPrepared) {
+      return undefined;
     }
-    return () => cancelTimer();
-  }, [clock, fields, itemShards]);
+    let isCurrent = true;
+    void everyInChunks(itemShards, createCheckpoint(), shard => {
+      prepareSearch(fields, shard);
+      return isCurrent;
+    }).then(isComplete => isComplete && setIsPrepared(true));
+    return () => {
+      isCurrent = false;
+    };
+  }, [fields, isPrepared, itemShards]);
+
+  return isPrepared;
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLink } from '@data/links';
 import { listHighlightedTexts, listRowNames } from '@dev/testing/browse';
@@ -174,4 +174,19 @@ test('the export receives the IDs of the results', async () => {
     name: 'Export',
     params: { itemIds: ['Écu'] },
   });
+});
+
+test('an initial query runs once a large collection is prepared', async () => {
+  const items = Array.from({ length: 300 }, (_, index) =>
+    buildItem(`Coin ${index + 1}`),
+  );
+  const content = buildContent({ items });
+
+  await renderScreen(
+    'Search',
+    { collectionId: content.collection.id, query: 'coin 300' },
+    { collections: [content] },
+  );
+
+  await waitFor(() => expect(listRowNames('item-row')).toEqual(['Coin 300']));
 });

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState } from '@app/components';
+import { Button, EmptyState, SkeletonRows } from '@app/components';
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import type {
   RouteParams,
   ScreenProps,
   StackNavigation,
 } from '@app/navigation/types';
-import type { CollectionContent } from '@data/model';
+import type { Collection, CollectionContent } from '@data/model';
 
 import { QueryField } from '../components/QueryField';
 import { ResultsScreen } from '../components/ResultsScreen';
@@ -23,11 +23,31 @@ interface SearchViewProps {
   params: RouteParams['Search'];
 }
 
-function SearchView({ content, params }: SearchViewProps): ReactNode {
+function SearchPrompt({ collection }: { collection: Collection }): ReactNode {
   const navigation = useNavigation<StackNavigation>();
+  return (
+    <EmptyState
+      icon="magnify"
+      tint={collection.color}
+      title="Find anything"
+      message="Search names, descriptions and fields in every container."
+    >
+      <Button
+        title="Browse all items"
+        variant="plain"
+        onPress={() =>
+          navigation.popTo('AllItems', { collectionId: collection.id })
+        }
+      />
+    </EmptyState>
+  );
+}
+
+function SearchView({ content, params }: SearchViewProps): ReactNode {
   const [query, setQuery] = useState(params.query ?? '');
   const [scanner, scanCode] = useScanSearch();
-  usePreparedSearch(content);
+  const isPrepared = usePreparedSearch(content);
+  const isWaiting = !isPrepared && query.trim() !== '';
   const { collection } = content;
 
   return (
@@ -51,23 +71,10 @@ function SearchView({ content, params }: SearchViewProps): ReactNode {
           </>
         ),
       }}
-      query={query}
+      query={isPrepared ? query : ''}
       initialTags={params.tags}
       prompt={
-        <EmptyState
-          icon="magnify"
-          tint={collection.color}
-          title="Find anything"
-          message="Search names, descriptions and fields in every container."
-        >
-          <Button
-            title="Browse all items"
-            variant="plain"
-            onPress={() =>
-              navigation.popTo('AllItems', { collectionId: collection.id })
-            }
-          />
-        </EmptyState>
+        isWaiting ? <SkeletonRows /> : <SearchPrompt collection={collection} />
       }
     />
   );
