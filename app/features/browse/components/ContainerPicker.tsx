@@ -4,8 +4,8 @@ import { Banner, EmptyState, Sheet } from '@app/components';
 import { useCollectionContent } from '@app/features/sync/hooks';
 import { useServices } from '@app/services';
 
-import { ContainerTree } from './ContainerTree';
 import { QueryField } from './QueryField';
+import { ContainerTree } from './tree/ContainerTree';
 
 export interface ContainerPickerProps {
   collectionId: string;

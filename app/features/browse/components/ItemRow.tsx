@@ -16,7 +16,7 @@ import type { Field, Item, RowsById } from '@data/model';
 import { CountStepper } from './CountStepper';
 import { HighlightedText, TextSegments } from './HighlightedText';
 import { ItemBadges } from './ItemBadges';
-import { SelectionMark } from './SelectionMark';
+import { SelectionMark } from './selection/SelectionMark';
 
 export interface ItemRowProps {
   item: Item;

@@ -6,7 +6,7 @@ import type { EditDraft } from '@data/edits/types';
 import {
   SaveProgress,
   type SaveProgressHandle,
-} from '../components/SaveProgress';
+} from '../components/selection/SaveProgress';
 import { useSaveAction } from './useSaveAction';
 
 /** Resolves to whether the drafts were stored. It never rejects. */

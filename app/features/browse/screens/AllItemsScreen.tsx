@@ -4,7 +4,7 @@ import { CollectionGate } from '@app/features/collections/components/CollectionG
 import type { ScreenProps } from '@app/navigation/types';
 
 import { CollectionSearchButton } from '../components/CollectionSearchButton';
-import { ResultsScreen } from '../components/ResultsScreen';
+import { ResultsScreen } from '../components/results/ResultsScreen';
 
 const TITLE = 'All items';
 

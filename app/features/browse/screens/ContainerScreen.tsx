@@ -6,8 +6,8 @@ import { CollectionGate } from '@app/features/collections/components/CollectionG
 import { useIsTablet } from '@app/hooks/useIsTablet';
 import type { ScreenProps } from '@app/navigation/types';
 
-import { ContainerPane } from '../components/ContainerPane';
-import { TreeSidebar } from '../components/TreeSidebar';
+import { ContainerPane } from '../components/container/ContainerPane';
+import { TreeSidebar } from '../components/tree/TreeSidebar';
 
 /** The selected container is a route parameter, so it survives a rotation between the two layouts. */
 export function ContainerScreen({

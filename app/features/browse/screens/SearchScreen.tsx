@@ -12,7 +12,7 @@ import type {
 import type { Collection, CollectionContent } from '@data/model';
 
 import { QueryField } from '../components/QueryField';
-import { ResultsScreen } from '../components/ResultsScreen';
+import { ResultsScreen } from '../components/results/ResultsScreen';
 import { usePreparedSearch } from '../hooks/usePreparedSearch';
 import { useScanSearch } from '../hooks/useScanSearch';
 

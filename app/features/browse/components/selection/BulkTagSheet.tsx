@@ -23,9 +23,9 @@ import { tagSchema } from '@data/schemas/item';
 import { suggestTags } from '@data/suggestions';
 import { countTags } from '@data/tags';
 
-import { describeItems } from '../itemText';
+import { describeItems } from '../../itemText';
+import { FormSheet } from '../FormSheet';
 import type { BulkSheetProps } from './bulkSheetProps';
-import { FormSheet } from './FormSheet';
 
 const resolver = zodResolver(z.object({ tag: tagSchema }));
 

@@ -19,16 +19,16 @@ import { getContainerName } from '@data/paths';
 import { hasRole } from '@data/roles';
 import { listChildren } from '@data/tree';
 
-import { useContainerActions } from '../hooks/useContainerActions';
-import { useOpenContainer } from '../hooks/useOpenContainer';
-import { useSelection } from '../hooks/useSelection';
-import { useViewActions } from '../hooks/useViewActions';
+import { useContainerActions } from '../../hooks/useContainerActions';
+import { useOpenContainer } from '../../hooks/useOpenContainer';
+import { useSelection } from '../../hooks/useSelection';
+import { useViewActions } from '../../hooks/useViewActions';
+import { ContainerRow } from '../list/ContainerRow';
+import { ItemListScreen } from '../list/ItemListScreen';
+import { SortButton } from '../list/SortButton';
 import { CollectionShortcuts } from './CollectionShortcuts';
 import { ContainerFooter } from './ContainerFooter';
 import { ContainerHeader } from './ContainerHeader';
-import { ContainerRow } from './ContainerRow';
-import { ItemListScreen } from './ItemListScreen';
-import { SortButton } from './SortButton';
 
 interface ContainerPaneProps {
   content: CollectionContent;

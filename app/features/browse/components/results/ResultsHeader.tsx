@@ -7,8 +7,8 @@ import { metrics } from '@app/theme';
 import type { CollectionContent, Item } from '@data/model';
 import { formatQuantity } from '@data/numbers';
 
-import { describeTotals } from '../itemText';
-import { SortButton } from './SortButton';
+import { describeTotals } from '../../itemText';
+import { SortButton } from '../list/SortButton';
 
 interface ResultsHeaderProps {
   content: CollectionContent;

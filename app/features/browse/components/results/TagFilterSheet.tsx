@@ -7,7 +7,7 @@ import { formatCount } from '@data/numbers';
 import type { TagCount } from '@data/tags';
 import { foldText } from '@data/text';
 
-import { QueryField } from './QueryField';
+import { QueryField } from '../QueryField';
 
 interface TagFilterSheetProps {
   tagCounts: readonly TagCount[];

@@ -10,8 +10,8 @@ import { formatPath } from '@data/paths';
 import { searchContainers } from '@data/search';
 import { flattenTree } from '@data/tree';
 
-import { CONTAINER_ICON } from '../containerIcon';
-import { useTreeExpansion } from '../hooks/useTreeExpansion';
+import { CONTAINER_ICON } from '../../containerIcon';
+import { useTreeExpansion } from '../../hooks/useTreeExpansion';
 import { TreeNodeRow } from './TreeNodeRow';
 
 interface ContainerTreeProps extends Pick<

@@ -17,7 +17,7 @@ import type { ItemFilter } from '@data/filters';
 import type { CollectionContent, Field, Item } from '@data/model';
 import { countTags } from '@data/tags';
 
-import { describeFilter } from '../itemText';
+import { describeFilter } from '../../itemText';
 import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';
 import { TagFilterSheet } from './TagFilterSheet';
 

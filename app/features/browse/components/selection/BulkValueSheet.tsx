@@ -8,10 +8,10 @@ import { draftValueChange } from '@data/edits/bulkDrafts';
 import type { Field } from '@data/model';
 import { createSingleValueSchema } from '@data/schemas/filter';
 
-import { describeItems } from '../itemText';
+import { describeItems } from '../../itemText';
+import { FieldValueRows } from '../FieldValueRows';
+import { FormSheet } from '../FormSheet';
 import type { BulkSheetProps } from './bulkSheetProps';
-import { FieldValueRows } from './FieldValueRows';
-import { FormSheet } from './FormSheet';
 
 /** Gives the selected items one value for `field`, or clears it. */
 export function BulkValueSheet({

@@ -15,7 +15,7 @@ import { hasRole } from '@data/roles';
 import { listTotalFields } from '@data/totals';
 import { listChildren } from '@data/tree';
 
-import { describeTotals } from '../itemText';
+import { describeTotals } from '../../itemText';
 
 interface ContainerFooterProps {
   content: CollectionContent;

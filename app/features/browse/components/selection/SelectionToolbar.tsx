@@ -11,12 +11,12 @@ import { listFields } from '@data/fields';
 import type { CollectionContent, Item } from '@data/model';
 import { formatCount } from '@data/numbers';
 
-import { useBulkSave } from '../hooks/useBulkSave';
-import type { ItemActions } from '../hooks/useItemActions';
+import { useBulkSave } from '../../hooks/useBulkSave';
+import type { ItemActions } from '../../hooks/useItemActions';
+import { ToolButton } from '../ToolButton';
 import type { BulkSheetProps } from './bulkSheetProps';
 import { BulkTagSheet } from './BulkTagSheet';
 import { BulkValueSheet } from './BulkValueSheet';
-import { ToolButton } from './ToolButton';
 
 interface SelectionToolbarProps {
   content: CollectionContent;

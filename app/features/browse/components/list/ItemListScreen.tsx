@@ -23,13 +23,13 @@ import { formatPath } from '@data/paths';
 import { hasRole } from '@data/roles';
 import { createItemSorter } from '@data/sorting';
 
-import { GRID_GAP, useGridMetrics } from '../hooks/useGridMetrics';
-import { useItemActions } from '../hooks/useItemActions';
-import type { Selection } from '../hooks/useSelection';
-import { buildListEntries, type ListEntry } from '../listEntries';
-import { ItemRow, type ItemRowProps } from './ItemRow';
+import { GRID_GAP, useGridMetrics } from '../../hooks/useGridMetrics';
+import { useItemActions } from '../../hooks/useItemActions';
+import type { Selection } from '../../hooks/useSelection';
+import { ItemRow, type ItemRowProps } from '../ItemRow';
+import { SelectionToolbar } from '../selection/SelectionToolbar';
 import { ItemTile } from './ItemTile';
-import { SelectionToolbar } from './SelectionToolbar';
+import { buildListEntries, type ListEntry } from './listEntries';
 
 interface ItemListScreenProps {
   content: CollectionContent;

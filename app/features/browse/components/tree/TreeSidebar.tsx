@@ -7,8 +7,8 @@ import { createStylesHook } from '@app/theme';
 import type { CollectionContent } from '@data/model';
 import { hasRole } from '@data/roles';
 
-import { useOpenContainer } from '../hooks/useOpenContainer';
-import { CollectionSearchButton } from './CollectionSearchButton';
+import { useOpenContainer } from '../../hooks/useOpenContainer';
+import { CollectionSearchButton } from '../CollectionSearchButton';
 import { ContainerTree } from './ContainerTree';
 
 interface TreeSidebarProps {

@@ -7,10 +7,10 @@ import { useServices } from '@app/services';
 import { createStylesHook, metrics } from '@app/theme';
 import { formatRowValues } from '@data/formatting';
 
-import { HighlightedText } from './HighlightedText';
-import { ItemBadges } from './ItemBadges';
-import type { ItemRowProps } from './ItemRow';
-import { SelectionMark } from './SelectionMark';
+import { HighlightedText } from '../HighlightedText';
+import { ItemBadges } from '../ItemBadges';
+import type { ItemRowProps } from '../ItemRow';
+import { SelectionMark } from '../selection/SelectionMark';
 
 interface ItemTileProps extends Omit<
   ItemRowProps,

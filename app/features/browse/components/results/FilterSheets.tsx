@@ -11,8 +11,8 @@ import {
   createSingleValueSchema,
 } from '@data/schemas/filter';
 
-import { FieldValueRows } from './FieldValueRows';
-import { FormSheet } from './FormSheet';
+import { FieldValueRows } from '../FieldValueRows';
+import { FormSheet } from '../FormSheet';
 
 export interface FilterSheetProps {
   content: CollectionContent;

@@ -9,8 +9,8 @@ import type { CollectionContent } from '@data/model';
 import { hasRole } from '@data/roles';
 import { listChildren } from '@data/tree';
 
-import { Breadcrumb } from './Breadcrumb';
-import { CollectionSearchButton } from './CollectionSearchButton';
+import { Breadcrumb } from '../Breadcrumb';
+import { CollectionSearchButton } from '../CollectionSearchButton';
 
 interface ContainerHeaderProps {
   content: CollectionContent;

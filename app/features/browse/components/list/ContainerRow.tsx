@@ -9,8 +9,8 @@ import { countItemsWithin } from '@data/itemIndex';
 import type { CollectionContent, Container } from '@data/model';
 import { formatCount, formatQuantity } from '@data/numbers';
 
-import { CONTAINER_ICON } from '../containerIcon';
-import { HighlightedText } from './HighlightedText';
+import { CONTAINER_ICON } from '../../containerIcon';
+import { HighlightedText } from '../HighlightedText';
 
 interface ContainerRowProps {
   content: CollectionContent;

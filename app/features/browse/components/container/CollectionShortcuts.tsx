@@ -7,7 +7,7 @@ import { listDueDateFields } from '@data/dueDates';
 import type { CollectionContent } from '@data/model';
 import { hasRole } from '@data/roles';
 
-import { ToolButton } from './ToolButton';
+import { ToolButton } from '../ToolButton';
 
 interface CollectionShortcutsProps {
   /** Menus render outside the navigator, so the screen passes its own. */

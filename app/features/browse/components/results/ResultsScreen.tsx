@@ -22,12 +22,12 @@ import type { CollectionContent, Container, Item } from '@data/model';
 import { formatPath } from '@data/paths';
 import { parseQuery, searchContainers, searchItems } from '@data/search';
 
-import { useSelection } from '../hooks/useSelection';
-import { useViewActions } from '../hooks/useViewActions';
-import type { ListEntry } from '../listEntries';
-import { ContainerRow } from './ContainerRow';
+import { useSelection } from '../../hooks/useSelection';
+import { useViewActions } from '../../hooks/useViewActions';
+import { ContainerRow } from '../list/ContainerRow';
+import { ItemListScreen } from '../list/ItemListScreen';
+import type { ListEntry } from '../list/listEntries';
 import { type Criteria, FilterBar } from './FilterBar';
-import { ItemListScreen } from './ItemListScreen';
 import { NoResults } from './NoResults';
 import { ResultsHeader } from './ResultsHeader';
 
