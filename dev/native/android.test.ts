@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { XMLParser } from 'fast-xml-parser';
 
-import { version } from '../../app.json';
+import { displayName, version } from '../../app.json';
 import { getProjectPath, readProjectFile } from './projectFiles';
 
 interface Permission {
@@ -119,6 +119,37 @@ test('a release is not signed with the debug key', () => {
 
   expect(releaseBlock).toContain('signingConfig');
   expect(releaseBlock).not.toContain('debug');
+});
+
+test('plain HTTP follows the build type', () => {
+  // React Native's Gradle plugin sets this placeholder to false for a release.
+  expect(manifest.application.usesCleartextTraffic).toBe(
+    '${usesCleartextTraffic}',
+  );
+});
+
+test("Sentry's upload script is applied only with credentials", () => {
+  expect(buildScript).toMatch(
+    /if \(.*SENTRY_AUTH_TOKEN.*sentry\.properties.*\) \{\s+apply from: ".*\/sentry\.gradle"/,
+  );
+});
+
+test('Google Play services installs the photo picker where it is missing', () => {
+  expect(manifest.application.service['meta-data'].name).toBe(
+    'photopicker_activity:0:required',
+  );
+});
+
+test('the window resizes for the keyboard', () => {
+  expect(manifest.application.activity.windowSoftInputMode).toBe(
+    'adjustResize',
+  );
+});
+
+test('the display name is that of app.json', () => {
+  const { resources } = readXml(`${MAIN}/res/values/strings.xml`);
+
+  expect(resources.string).toEqual({ name: 'app_name', '#text': displayName });
 });
 
 test('the application ID is app.stowbook', () => {

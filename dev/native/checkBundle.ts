@@ -17,10 +17,12 @@ const HERMESC_PATH = path.join(
 const DEVELOPMENT_SOURCE =
   /^(dev|e2e|benchmarks)\/|^(app|data)\/.*\.(test|stories)\.|^node_modules\/(react-native-web|react-dom)\//;
 
-function checkSources(sourceMapPath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(
-    fs.readFileSync(sourceMapPath, 'utf8'),
-  );
+interface SourceMap {
+  sources: string[];
+  debugId?: string;
+}
+
+function checkSources({ sources }: SourceMap): void {
   const developmentSources = sources
     .map(source => path.relative(PROJECT_DIRECTORY, source))
     .filter(source => DEVELOPMENT_SOURCE.test(source));
@@ -53,9 +55,16 @@ export function checkBundle(
     { STOWBOOK_SERVER_URL: SERVER_URL },
   );
 
-  checkSources(sourceMapPath);
-  if (!fs.readFileSync(bundlePath, 'utf8').includes(SERVER_URL)) {
+  const bundle = fs.readFileSync(bundlePath, 'utf8');
+  const sourceMap: SourceMap = JSON.parse(
+    fs.readFileSync(sourceMapPath, 'utf8'),
+  );
+  checkSources(sourceMap);
+  if (!bundle.includes(SERVER_URL)) {
     throw new Error('The release bundle lacks STOWBOOK_SERVER_URL');
+  }
+  if (!sourceMap.debugId || !bundle.includes(sourceMap.debugId)) {
+    throw new Error('The release bundle and its source map share no debug ID');
   }
   execFileSync(HERMESC_PATH, [
     '-O',

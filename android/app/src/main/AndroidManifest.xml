@@ -45,5 +45,17 @@
             <data android:scheme="stowbook" />
         </intent-filter>
       </activity>
+
+      <!-- Makes Google Play services install the system photo picker where Android lacks it. -->
+      <service
+        android:name="com.google.android.gms.metadata.ModuleDependencies"
+        android:enabled="false"
+        android:exported="false"
+        tools:ignore="MissingClass">
+        <intent-filter>
+            <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+        </intent-filter>
+        <meta-data android:name="photopicker_activity:0:required" android:value="" />
+      </service>
     </application>
 </manifest>
