@@ -1,15 +1,20 @@
+import { randomBytes } from 'node:crypto';
+
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 
+import { SLICE_BYTES } from './fileBytes';
 import { files } from './files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/app data/Documents',
   CachesDirectoryPath: '/app data/Caches',
+  appendFile: jest.fn(),
   copyFile: jest.fn(),
   downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
-  readFile: jest.fn(),
+  read: jest.fn(),
+  stat: jest.fn(),
   stopDownload: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -33,11 +38,32 @@ test('a write decodes the URI and creates its directory', async () => {
   );
 });
 
-test('a read returns the bytes of the file', async () => {
-  native.readFile.mockResolvedValue('AQID');
+describe.each([0, 3, SLICE_BYTES, SLICE_BYTES * 2 + 1])(
+  'a file of %i bytes',
+  size => {
+    const content = randomBytes(size);
 
-  expect(await files.readBytes('file:///a')).toEqual(new Uint8Array([1, 2, 3]));
-});
+    test('is written whole', async () => {
+      await files.writeBytes('file:///a', content);
+
+      const slices = [
+        ...native.writeFile.mock.calls,
+        ...native.appendFile.mock.calls,
+      ].map(([, base64]) => Buffer.from(base64, 'base64'));
+      expect(native.writeFile).toHaveBeenCalledTimes(1);
+      expect(content.equals(Buffer.concat(slices))).toBe(true);
+    });
+
+    test('is read whole', async () => {
+      native.stat.mockResolvedValue({ size } as fileSystem.StatResultT);
+      native.read.mockImplementation(async (_path, length = 0, position = 0) =>
+        content.toString('base64', position, position + length),
+      );
+
+      expect(content.equals(await files.readBytes('file:///a'))).toBe(true);
+    });
+  },
+);
 
 test('a copy replaces an existing file', async () => {
   native.exists.mockResolvedValue(true);
