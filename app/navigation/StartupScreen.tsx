@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
-import { Icon } from '@app/components';
+import { drawAppIcon, LAUNCH_ICON_POINTS } from '@app/navigation/appIcon';
 import { createStylesHook } from '@app/theme';
 
 /** Continues the native launch screen while stored data loads. */
@@ -14,9 +15,7 @@ export function StartupScreen(): ReactNode {
       aria-label="Opening Stowbook"
       style={styles.screen}
     >
-      <View style={styles.logo}>
-        <Icon name="archive" size={48} color="onAccent" />
-      </View>
+      <SvgXml xml={drawAppIcon(LAUNCH_ICON_POINTS)} />
     </View>
   );
 }
@@ -28,5 +27,4 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
-  logo: { padding: 12, borderRadius: 17, backgroundColor: colors.accent },
 }));

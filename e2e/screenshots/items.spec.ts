@@ -13,6 +13,7 @@ import {
 } from '../support';
 import { getButton } from '../support/browse';
 import { getTextbox, openRow } from '../support/catalogue';
+import { drawCoinFile, pickPhotos } from '../support/photos';
 
 test('an item with photos', async ({ createUser, openDevice }) => {
   const ana = await createUser('Ana Silva');
@@ -62,6 +63,32 @@ test('a freezer item', async ({ createUser, openDevice }) => {
   await getButton(page, 'Save and add another').click();
   await expect(page.getByText('Saved “Beef stew”.')).toBeVisible();
   await captureScene(page, 'item-editor-next-item');
+});
+
+test('an editor that loses the role', async ({ createUser, openDevice }) => {
+  const ana = await createUser('Ana Silva');
+  const ben = await createUser('Ben Okafor');
+  const freezer = await seedCollection(ben, FREEZER_SEED);
+  await addMember(ben, freezer.id, ana, 'WRITE');
+  const device = await openDevice(ana);
+  const { page } = device;
+  await openRow(page, 'Freezer');
+  await getButton(page, 'Add item').first().click();
+  await getTextbox(page, 'Name').fill('Beef stew');
+  await getTextbox(page, 'Portions').fill('4');
+  await pickPhotos(device, 'Camera', [drawCoinFile('20', 'obverse')]);
+
+  await ben.api.PATCH('/collections/{id}/members/{userId}', {
+    params: { path: { id: freezer.id, userId: ana.id } },
+    body: { role: 'READ' },
+  });
+  await expect(page.getByText(/your changes weren't saved/)).toBeVisible();
+  await captureScene(page, 'item-editor-role-lost');
+
+  await getButton(page, /2 not saved/)
+    .last()
+    .click();
+  await captureScene(page, 'item-editor-not-saved');
 });
 
 test("a reader's view of long text, and of a deleted item", async ({
