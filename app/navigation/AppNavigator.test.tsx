@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { noticeShown } from '@app/features/sync/state/notices';
 import { buildLink } from '@data/links';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp, type TestApp } from '@dev/testing/render';
@@ -101,6 +102,21 @@ test('losing a collection closes its screens, also an editor with unsaved text',
 
   expect(await screen.findByText('No collections yet')).toBeOnTheScreen();
   expect(screen.queryByText('Discard changes?')).toBeNull();
+});
+
+test('a notice shows once, over an open modal', async () => {
+  const app = await renderApp({ collections });
+  await openLink(app, containerLink);
+  await pressControl('Add container');
+
+  await act(async () =>
+    app.runtime.store.dispatch(noticeShown({ text: 'Ducat was deleted.' })),
+  );
+
+  expect(screen.getByText('Ducat was deleted.')).toBeOnTheScreen();
+  expect(
+    screen.getAllByText('Ducat was deleted.', { includeHiddenElements: true }),
+  ).toHaveLength(1);
 });
 
 test('the open screens return after a kill in the background', async () => {

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { ModalSnackbarContext } from '@app/components';
+import { FocusedSnackbar } from '@app/navigation/FocusedSnackbar';
 import type { PendingLink } from '@app/navigation/links';
 import { pushOnTab } from '@app/navigation/navigationState';
 import { openInTabs } from '@app/navigation/openInTabs';
@@ -22,6 +24,8 @@ interface SignedInNavigatorProps {
   userId: string;
   pendingLink: PendingLink;
 }
+
+const MODAL_SNACKBAR = <FocusedSnackbar />;
 
 /** The tabs, with the modal screens above them. */
 export function SignedInNavigator({
@@ -56,15 +60,17 @@ export function SignedInNavigator({
         updateRootState(navigationRef, root => openInTabs(root, action))
       }
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
-        <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          {renderScreens(listRoutes('modal'))}
-        </Stack.Group>
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
-          {renderScreens(listRoutes('fullScreen'))}
-        </Stack.Group>
-      </Stack.Navigator>
+      <ModalSnackbarContext value={MODAL_SNACKBAR}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+            {renderScreens(listRoutes('modal'))}
+          </Stack.Group>
+          <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+            {renderScreens(listRoutes('fullScreen'))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </ModalSnackbarContext>
     </NavigationContainer>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@app/components';
 import { useInviteCount } from '@app/features/sharing/hooks/useInvites';
-import { SyncSnackbar } from '@app/features/sync/components';
+import { FocusedSnackbar } from '@app/navigation/FocusedSnackbar';
 import { listRoutes } from '@app/navigation/routes';
 import { renderScreens, Stack, STACK_OPTIONS } from '@app/navigation/Stack';
 import { type Tab, TABS } from '@app/navigation/tabs';
@@ -72,7 +72,7 @@ export function TabNavigator(): ReactNode {
           );
         })}
       </Tabs.Navigator>
-      <SyncSnackbar bottomOffset={TAB_BAR_HEIGHT} />
+      <FocusedSnackbar bottomOffset={TAB_BAR_HEIGHT} />
     </>
   );
 }
