@@ -51,6 +51,14 @@ export function scaleCheckpoint(
   return fraction => checkpoint(start + fraction * (end - start));
 }
 
+/** Reports `fraction` throughout a subtask whose own progress is of no use. */
+export function holdProgress(
+  checkpoint: Checkpoint,
+  fraction: number,
+): Checkpoint {
+  return () => checkpoint(fraction);
+}
+
 /** Like `Array.prototype.every`, with a call of `checkpoint` before each chunk of `elements`. */
 export async function everyInChunks<Element>(
   elements: readonly Element[],

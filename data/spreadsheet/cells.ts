@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { Cell } from './types';
+import type { Cell, LiteralText } from './types';
 
 /** Excel stores a date as the number of days since this one. */
 export const EXCEL_EPOCH = '1899-12-30';
@@ -15,15 +15,26 @@ export function formatPlainNumber(value: number): string {
   return text.includes('e') ? new Big(text).toFixed() : text;
 }
 
+export function isLiteralText(cell: Cell): cell is LiteralText {
+  return typeof cell === 'object' && 'literal' in cell;
+}
+
 export function getCellText(cell: Cell): string {
   if (typeof cell === 'string') {
     return cell;
   }
-  return typeof cell === 'number' ? formatPlainNumber(cell) : cell.literal;
+  if (typeof cell === 'number') {
+    return formatPlainNumber(cell);
+  }
+  return isLiteralText(cell) ? cell.literal : cell.numberText;
 }
 
 export function isBlankCell(cell: Cell): boolean {
   return typeof cell !== 'number' && getCellText(cell).trim() === '';
+}
+
+export function countFilledCells(cells: readonly Cell[]): number {
+  return cells.filter(cell => !isBlankCell(cell)).length;
 }
 
 /** Prefixes an apostrophe to `text` if a spreadsheet would run it as a formula. */

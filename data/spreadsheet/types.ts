@@ -5,8 +5,16 @@ export interface LiteralText {
   literal: string;
 }
 
+/** An XLSX number whose format has a unit or decimals, such as 15%. */
+export interface FormattedNumber {
+  /** With its unit and a decimal point. */
+  numberText: string;
+  /** The decimals that the format shows. `numberText` can have more. */
+  decimalCount: number;
+}
+
 /** A number cell occurs only in XLSX. An empty cell is `''`. */
-export type Cell = string | number | LiteralText;
+export type Cell = string | number | LiteralText | FormattedNumber;
 
 export interface SheetRow {
   /** One-based, as a spreadsheet application shows it. */

@@ -41,7 +41,7 @@ export function describeCells(
     .map(cell => getCellText(cell).replace(/\s+/g, ' ').trim())
     .filter(Boolean);
   return shortenText(
-    texts.slice(0, SAMPLE_CELL_COUNT).join(' · '),
+    Array.from(new Set(texts)).slice(0, SAMPLE_CELL_COUNT).join(' · '),
     maximumLength,
   );
 }

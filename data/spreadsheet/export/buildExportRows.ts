@@ -1,9 +1,11 @@
 import {
   type Checkpoint,
   forEachInChunks,
+  holdProgress,
   scaleCheckpoint,
 } from '@data/checkpoint';
 import { listFields } from '@data/fields';
+import { memoizeByValue } from '@data/memoize';
 import type { CollectionContent, Field, FieldValue, Item } from '@data/model';
 import { getPath } from '@data/tree';
 
@@ -14,7 +16,7 @@ import {
   formatTypedHeader,
   parseTypedHeader,
 } from '../headers';
-import { inferFieldType } from '../values/inference';
+import { collectCells, inferFieldType } from '../values/inference';
 import { formatPath, formatTags } from '../values/lists';
 
 export interface ExportRows {
@@ -29,24 +31,27 @@ const { name, description, container, tags, id } = EXPORT_HEADERS;
 const LEADING_HEADERS = [name, description, container, tags];
 
 /** Returns the label, with the type added where the label and values alone would be misread. */
-function getFieldHeader(
+async function getFieldHeader(
   field: Field,
   fields: readonly Field[],
   items: readonly Item[],
-): string {
+  checkpoint: Checkpoint,
+): Promise<string> {
   const { label, type } = field;
-  const cells = items
-    .map(item => item.values[field.id] ?? '')
-    .map(value =>
-      typeof value === 'string' ? normalizeCellText(value) : value,
-    )
-    .filter(cell => cell !== '');
+  const { distinctCells } = await collectCells(
+    items,
+    item => {
+      const value = item.values[field.id] ?? '';
+      return typeof value === 'string' ? normalizeCellText(value) : value;
+    },
+    checkpoint,
+  );
   const isMisread =
     Object.values(EXPORT_HEADERS).includes(label) ||
     fields.some(other => other !== field && other.label === label) ||
     parseTypedHeader(label) !== null ||
     convertHeaderToLabel(label) !== label ||
-    inferFieldType(label, Array.from(new Set(cells))) !== type;
+    (await inferFieldType(label, distinctCells, checkpoint)) !== type;
   return isMisread ? formatTypedHeader(label, type) : label;
 }
 
@@ -59,20 +64,26 @@ export async function buildExportRows(
   const fieldHeaders: string[] = [];
   const dateColumnIndexes = new Set<number>();
   for (const [index, field] of fields.entries()) {
-    await checkpoint(index / fields.length / 2);
-    fieldHeaders.push(getFieldHeader(field, fields, items));
+    const fieldCheckpoint = holdProgress(checkpoint, index / fields.length / 2);
+    fieldHeaders.push(
+      await getFieldHeader(field, fields, items, fieldCheckpoint),
+    );
     if (field.type === 'date') {
       dateColumnIndexes.add(LEADING_HEADERS.length + index);
     }
   }
 
+  const formatContainerPath = memoizeByValue(containerId =>
+    formatPath(
+      getPath(content.containers, containerId).map(({ name }) => name),
+    ),
+  );
   const rows: FieldValue[][] = [];
   await forEachInChunks(items, scaleCheckpoint(checkpoint, 0.5, 1), item => {
-    const path = getPath(content.containers, item.containerId);
     rows.push([
       item.name,
       item.description,
-      formatPath(path.map(ancestor => ancestor.name)),
+      formatContainerPath(item.containerId ?? ''),
       formatTags(item.tags),
       ...fields.map(field => item.values[field.id] ?? ''),
       item.id,

@@ -1,4 +1,4 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 
 import { type Checkpoint, forEachInChunks } from '@data/checkpoint';
@@ -6,6 +6,7 @@ import type { FieldValue } from '@data/model';
 
 import { escapeFormula, formatPlainNumber } from '../cells';
 import type { ExportRows } from './buildExportRows';
+import { concatenateBytes } from './concatenateBytes';
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -28,7 +29,9 @@ export async function writeCsv(
   { headers, rows }: ExportRows,
   checkpoint: Checkpoint,
 ): Promise<Uint8Array> {
-  const lines = [BYTE_ORDER_MARK, formatLine(headers)];
-  await forEachInChunks(rows, checkpoint, row => lines.push(formatLine(row)));
-  return utf8fromStringLoose(lines.join(''));
+  const lines = [strToU8(BYTE_ORDER_MARK + formatLine(headers))];
+  await forEachInChunks(rows, checkpoint, row =>
+    lines.push(strToU8(formatLine(row))),
+  );
+  return concatenateBytes(lines);
 }

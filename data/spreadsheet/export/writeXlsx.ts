@@ -10,6 +10,7 @@ import type { FieldValue } from '@data/model';
 
 import { EXCEL_EPOCH, getColumnLetters } from '../cells';
 import type { ExportRows } from './buildExportRows';
+import { concatenateBytes } from './concatenateBytes';
 import {
   CELL_STYLES,
   FIXED_PARTS,
@@ -24,6 +25,7 @@ const FIRST_EXCEL_DATE = '1900-03-01';
 const ESCAPED_CHARACTER =
   // eslint-disable-next-line no-control-regex -- It finds the control characters to escape.
   /[&<>\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4})/g;
+const COLLAPSIBLE_SPACE = /^\s|\s$|[\t\n]| {2}/;
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -48,7 +50,9 @@ function formatCell(address: string, value: FieldValue, style: number): string {
       : `<c r="${address}" s="${style}"><v>${countDaysBetween(EXCEL_EPOCH, value)}</v></c>`;
   }
   const text = value.replace(ESCAPED_CHARACTER, escapeCharacter);
-  return `<c r="${address}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
+  // The time to compress grows with the markup, so only text that needs the attribute has it.
+  const attribute = COLLAPSIBLE_SPACE.test(text) ? ' xml:space="preserve"' : '';
+  return `<c r="${address}" s="${style}" t="inlineStr"><is><t${attribute}>${text}</t></is></c>`;
 }
 
 function formatRow(
@@ -66,18 +70,6 @@ function addPart(zip: Zip, path: string): ZipDeflate {
   const part = new ZipDeflate(path, { level: 1 });
   zip.add(part);
   return part;
-}
-
-function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    chunks.reduce((length, chunk) => length + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 export async function writeXlsx(
@@ -98,16 +90,12 @@ export async function writeXlsx(
   const sheet = addPart(zip, SHEET_PATH);
   const getStyle = (columnIndex: number): number =>
     dateColumnIndexes.has(columnIndex) ? CELL_STYLES.date : CELL_STYLES.text;
-  let rowNumber = 1;
   sheet.push(
-    strToU8(
-      SHEET_START + formatRow(rowNumber, headers, () => CELL_STYLES.header),
-    ),
+    strToU8(SHEET_START + formatRow(1, headers, () => CELL_STYLES.header)),
   );
-  await forEachInChunks(rows, checkpoint, row => {
-    rowNumber += 1;
-    sheet.push(strToU8(formatRow(rowNumber, row, getStyle)));
-  });
+  await forEachInChunks(rows, checkpoint, (row, index) =>
+    sheet.push(strToU8(formatRow(index + 2, row, getStyle))),
+  );
   sheet.push(strToU8(SHEET_END), true);
   zip.end();
   return concatenateBytes(zipChunks);

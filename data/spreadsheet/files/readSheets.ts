@@ -30,6 +30,8 @@ async function readAllSheets(
   if (bytes.length === 0) {
     return [];
   }
+  // The UI shows the task before the unzip or the decoding, which do not yield.
+  await checkpoint(0);
   if (hasSignature(bytes, ZIP_SIGNATURE)) {
     return readXlsx(bytes, checkpoint);
   }

@@ -1,12 +1,38 @@
-import { unzipSync, zipSync } from 'fflate';
+import './textDecoderPolyfill';
+
+import { type Unzipped, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
-import type { Checkpoint } from '@data/checkpoint';
+import {
+  type Checkpoint,
+  forEachInChunks,
+  holdProgress,
+} from '@data/checkpoint';
 
-import { EXCEL_EPOCH } from '../cells';
+import { EXCEL_EPOCH, isBlankCell } from '../cells';
 import type { Cell, Sheet, SheetRow } from '../types';
 import { MAX_UNZIPPED_BYTES, SpreadsheetFileError } from './limits';
-import { appendSheetRow } from './sheetRows';
+import { applyNumberFormat, type NumberFormat } from './numberFormats';
+import { appendSheetRow, assertSheetSize } from './sheetRows';
+
+interface CellDetails {
+  row: number;
+  column: number;
+  numberFormat?: NumberFormat;
+}
+
+interface ParsedSheet {
+  sheet: string;
+  data: (Cell | null)[][];
+}
+
+/** The options other than `trim` come from the patch for read-excel-file. */
+interface ParserOptions {
+  trim: boolean;
+  unzip: () => Promise<Unzipped>;
+  beforeChunk: (byteCount: number) => Promise<void>;
+  transformCell: (value: unknown, details: CellDetails) => Cell | null;
+}
 
 const XML_PART = /\.xml(\.rels)?$/;
 const MILLISECONDS_PER_SECOND = 1000;
@@ -14,12 +40,12 @@ const MILLISECONDS_PER_SECOND = 1000;
 const TIME_ONLY_DAYS = [EXCEL_EPOCH, '1899-12-31'];
 
 /**
- * Returns the workbook's XML in an uncompressed ZIP. read-excel-file inflates
- * a large part in a Web Worker, which Hermes lacks, and with no size limit.
+ * Returns the workbook's XML parts. read-excel-file would inflate a large part
+ * in a Web Worker, which Hermes lacks, and with no size limit.
  */
-function inflateWorkbook(bytes: Uint8Array): Uint8Array {
+function unzipWorkbook(bytes: Uint8Array): Unzipped {
   let unzippedByteCount = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       const isXml = XML_PART.test(name);
       unzippedByteCount += isXml ? originalSize : 0;
@@ -29,7 +55,6 @@ function inflateWorkbook(bytes: Uint8Array): Uint8Array {
       return isXml;
     },
   });
-  return zipSync(parts, { level: 0 });
 }
 
 /** read-excel-file returns a cell's date and time as that moment in UTC. */
@@ -44,23 +69,54 @@ function formatDateCell(date: Date): string {
   return TIME_ONLY_DAYS.includes(day) ? time : `${day} ${time}`;
 }
 
-function convertCell(value: unknown): Cell {
-  if (typeof value === 'string' || typeof value === 'number') {
-    return value;
+function convertValue(value: unknown, numberFormat?: NumberFormat): Cell {
+  if (typeof value === 'number') {
+    return applyNumberFormat(value, numberFormat);
   }
-  if (value instanceof Date) {
-    return formatDateCell(value);
-  }
-  return typeof value === 'boolean' ? String(value) : '';
+  return value instanceof Date ? formatDateCell(value) : String(value);
 }
 
-function convertRows(data: readonly (readonly unknown[])[]): SheetRow[] {
-  const rows: SheetRow[] = [];
-  data.forEach((values, rowIndex) => {
-    const cells = values.map(convertCell);
-    appendSheetRow(rows, { rowNumber: rowIndex + 1, cells });
-  });
-  return rows;
+/** Returns `null` for a blank cell, and stops the parser at the first cell outside the limits. */
+function transformCell(
+  value: unknown,
+  { row, column, numberFormat }: CellDetails,
+): Cell | null {
+  const cell = convertValue(value, numberFormat);
+  if (isBlankCell(cell)) {
+    return null;
+  }
+  assertSheetSize(row, column);
+  return cell;
+}
+
+async function parseWorkbook(
+  bytes: Uint8Array,
+  checkpoint: Checkpoint,
+): Promise<ParsedSheet[]> {
+  const parts = unzipWorkbook(bytes);
+  const totalByteCount = Object.values(parts).reduce(
+    (count, part) => count + part.length,
+    0,
+  );
+  let parsedByteCount = 0;
+  const options: ParserOptions = {
+    trim: false,
+    unzip: () => Promise.resolve(parts),
+    beforeChunk: byteCount => {
+      parsedByteCount += byteCount;
+      return checkpoint(parsedByteCount / totalByteCount);
+    },
+    transformCell,
+  };
+  return (await readXlsxFile(bytes, options)) as ParsedSheet[];
+}
+
+/** read-excel-file reports an error of `transformCell` as the cause of its own. */
+function throwFileError(error: Error): never {
+  throw (
+    [error, error.cause].find(cause => cause instanceof SpreadsheetFileError) ??
+    new SpreadsheetFileError('unreadableWorkbook')
+  );
 }
 
 /** Reads every sheet. A formula cell yields its last calculated value. */
@@ -68,17 +124,19 @@ export async function readXlsx(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<Sheet[]> {
-  await checkpoint(0);
-  try {
-    const sheets = await readXlsxFile(inflateWorkbook(bytes), { trim: false });
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      delimiter: null,
-      rows: convertRows(data),
-    }));
-  } catch (error) {
-    throw error instanceof SpreadsheetFileError
-      ? error
-      : new SpreadsheetFileError('unreadableWorkbook');
+  const parsedSheets = await parseWorkbook(bytes, checkpoint).catch(
+    throwFileError,
+  );
+  const sheets: Sheet[] = [];
+  for (const { sheet: name, data } of parsedSheets) {
+    const rows: SheetRow[] = [];
+    await forEachInChunks(data, holdProgress(checkpoint, 1), (values, index) =>
+      appendSheetRow(rows, {
+        rowNumber: index + 1,
+        cells: values.map(value => value ?? ''),
+      }),
+    );
+    sheets.push({ name, delimiter: null, rows });
   }
+  return sheets;
 }

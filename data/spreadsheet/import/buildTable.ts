@@ -1,6 +1,7 @@
 import {
   type Checkpoint,
   forEachInChunks,
+  holdProgress,
   scaleCheckpoint,
   skipCheckpoint,
 } from '@data/checkpoint';
@@ -59,11 +60,12 @@ export async function buildTable(
     throw new SpreadsheetFileError('tooManyRows');
   }
 
-  const headerWidth = isXlsx || headerIndex === -1 ? Infinity : headers.length;
-  const { rows, errors, warnings } = screenRows(
+  const hasHeader = headerIndex !== -1;
+  const headerWidth = hasHeader && !isXlsx ? headers.length : Infinity;
+  const { rows, errors, warnings } = await screenRows(
     bodyRows,
-    headerWidth,
-    isAppExport,
+    { hasHeader, headerWidth, isAppExport },
+    holdProgress(checkpoint, 0.4),
   );
   const titleWarnings = sheet.rows
     .slice(0, Math.max(headerIndex, 0))

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '@data/checkpoint';
+import { type Checkpoint, holdProgress } from '@data/checkpoint';
 import { LIMITS } from '@data/limits';
 import { isStorableText } from '@data/text';
 
@@ -8,8 +8,11 @@ import {
   EXPORT_HEADERS,
   parseTypedHeader,
 } from '../headers';
-import type { Cell } from '../types';
-import { inferFieldType, inferNumberNotationId } from '../values/inference';
+import {
+  collectCells,
+  inferFieldType,
+  inferNumberNotationId,
+} from '../values/inference';
 import { shortenText } from './shortenText';
 import type { TableColumn, TableRow } from './types';
 
@@ -42,15 +45,16 @@ export async function describeColumns(
   const columns: TableColumn[] = [];
   const usedLabels = new Set<string>();
   for (let index = 0; index < width; index += 1) {
-    await checkpoint(index / width);
+    const columnCheckpoint = holdProgress(checkpoint, index / width);
     const header = headers[index] ?? '';
-    const cells = rows
-      .map((row): Cell => row.cells[index] ?? '')
-      .filter(cell => cell !== '');
-    if (header === '' && cells.length === 0) {
+    const { distinctCells, filledCount } = await collectCells(
+      rows,
+      row => row.cells[index] ?? '',
+      columnCheckpoint,
+    );
+    if (header === '' && filledCount === 0) {
       continue;
     }
-    const distinctCells = Array.from(new Set(cells));
     const declared = isAppExport ? parseTypedHeader(header) : null;
     const label = declared?.label ?? convertHeaderToLabel(header).trim();
     const isUsableLabel = label !== '' && isStorableText(label);
@@ -65,8 +69,10 @@ export async function describeColumns(
         isBuiltIn ? new Set() : usedLabels,
       ),
       distinctCells,
-      filledCount: cells.length,
-      type: declared?.type ?? inferFieldType(header, distinctCells),
+      filledCount,
+      type:
+        declared?.type ??
+        (await inferFieldType(header, distinctCells, columnCheckpoint)),
     });
   }
   return columns;

@@ -1,5 +1,9 @@
 /** Resolves the columns that are mapped to fields: the field itself, and how its cells convert. */
-import type { Checkpoint } from '@data/checkpoint';
+import {
+  type Checkpoint,
+  forEachInChunks,
+  holdProgress,
+} from '@data/checkpoint';
 import { createBlankField } from '@data/defaults';
 import { getNextFieldOrder } from '@data/fields';
 import { generateId } from '@data/ids';
@@ -9,16 +13,18 @@ import { isPrivateHeader } from '../headers';
 import type { Cell } from '../types';
 import { getUnit, inferNumberFormat } from '../values/inference';
 import {
-  createNotationQuestion,
   DATE_NOTATIONS,
   DAY_NUMBER_NOTATION,
-  findBestReadings,
-  type NotationQuestion,
   NUMBER_NOTATIONS,
   type ParsedValue,
-  type Reading,
 } from '../values/notations';
 import type { ParsedNumber } from '../values/numbers';
+import {
+  createNotationQuestion,
+  findBestReadings,
+  type NotationQuestion,
+  type Reading,
+} from '../values/readings';
 import { claimLabel } from './columns';
 import type { ColumnMapping, Table, TableColumn } from './types';
 
@@ -39,18 +45,24 @@ export interface FieldColumn {
   warning?: string;
 }
 
-function findReadings(
+async function findReadings(
   table: Table,
   { distinctCells }: TableColumn,
   type: 'number' | 'date',
-): Reading[] {
+  checkpoint: Checkpoint,
+): Promise<Reading[]> {
   if (type === 'date') {
-    return findBestReadings(distinctCells, [
-      ...DATE_NOTATIONS,
-      DAY_NUMBER_NOTATION,
-    ]);
+    return findBestReadings(
+      distinctCells,
+      [...DATE_NOTATIONS, DAY_NUMBER_NOTATION],
+      checkpoint,
+    );
   }
-  const readings = findBestReadings(distinctCells, NUMBER_NOTATIONS);
+  const readings = await findBestReadings(
+    distinctCells,
+    NUMBER_NOTATIONS,
+    checkpoint,
+  );
   const fileReading = readings.find(
     ({ notation }) => notation.id === table.numberNotationId,
   );
@@ -72,20 +84,25 @@ function describeLoss({ results }: Reading, field: Field): string | undefined {
   return otherUnit && `Only the numbers are kept, without “${otherUnit}”.`;
 }
 
-function resolveFieldColumn(
+async function resolveFieldColumn(
   table: Table,
   { column, notationId }: ColumnMapping,
   field: Field,
   isNewField: boolean,
-): FieldColumn {
+  checkpoint: Checkpoint,
+): Promise<FieldColumn> {
   if (field.type === 'string') {
     return { column, field, isNewField };
   }
-  const readings = findReadings(table, column, field.type);
+  const readings = await findReadings(table, column, field.type, checkpoint);
   const question =
     readings.length > 1
       ? {
-          ...createNotationQuestion(column.distinctCells, readings),
+          ...(await createNotationQuestion(
+            column.distinctCells,
+            readings,
+            checkpoint,
+          )),
           column,
           notationId,
         }
@@ -104,7 +121,7 @@ function resolveFieldColumn(
   }
 
   const parsedCells = new Map<Cell, FieldValue>();
-  column.distinctCells.forEach((cell, index) => {
+  await forEachInChunks(column.distinctCells, checkpoint, (cell, index) => {
     const parsed = reading.results[index];
     if (parsed) {
       parsedCells.set(cell, parsed.value);
@@ -138,13 +155,19 @@ export async function resolveFieldColumns(
   );
   let nextOrder = getNextFieldOrder(content.fields);
   for (const [index, mapping] of mappings.entries()) {
-    await checkpoint(index / mappings.length);
+    const columnCheckpoint = holdProgress(checkpoint, index / mappings.length);
     const { column, target } = mapping;
     const existingField =
       target.kind === 'existingField' && content.fields[target.fieldId];
     if (existingField) {
       fieldColumns.push(
-        resolveFieldColumn(table, mapping, existingField, false),
+        await resolveFieldColumn(
+          table,
+          mapping,
+          existingField,
+          false,
+          columnCheckpoint,
+        ),
       );
     } else if (target.kind === 'newField') {
       const field = {
@@ -154,7 +177,9 @@ export async function resolveFieldColumns(
         membersOnly: isPrivateHeader(column.header),
         order: nextOrder++,
       };
-      fieldColumns.push(resolveFieldColumn(table, mapping, field, true));
+      fieldColumns.push(
+        await resolveFieldColumn(table, mapping, field, true, columnCheckpoint),
+      );
     }
   }
   return fieldColumns;

@@ -1,4 +1,4 @@
-import { getCellText, isBlankCell } from '../cells';
+import { countFilledCells, getCellText } from '../cells';
 import { MAX_LEADING_ROW_COUNT } from '../files/limits';
 import { isKnownHeader } from '../headers';
 import type { Cell, Sheet, SheetRow } from '../types';
@@ -15,8 +15,9 @@ function getText(cell: Cell | undefined): string {
   return getCellText(cell ?? '').trim();
 }
 
-function countFilledCells(row: SheetRow): number {
-  return row.cells.filter(cell => !isBlankCell(cell)).length;
+/** Whether `row` is a line such as "Exported:, 5 January". */
+export function isMetadataRow({ cells }: Pick<SheetRow, 'cells'>): boolean {
+  return getText(cells[0]).endsWith(':');
 }
 
 function isNumberOrDate(text: string): boolean {
@@ -33,7 +34,6 @@ interface Candidate {
   labelCount: number;
   /** Cells that resemble the ones below them. */
   dataCount: number;
-  /** A line such as "Exported:, 5 January". */
   isMetadata: boolean;
 }
 
@@ -60,11 +60,11 @@ function describeCandidate(
   );
   const candidate = {
     rowNumber: row.rowNumber,
-    filledCount: countFilledCells(row),
+    filledCount: countFilledCells(row.cells),
     knownCount: 0,
     labelCount: 0,
     dataCount: 0,
-    isMetadata: getText(row.cells[0]).endsWith(':'),
+    isMetadata: isMetadataRow(row),
   };
   row.cells.map(getText).forEach((text, index) => {
     const textsBelow = dataRows
@@ -95,7 +95,7 @@ function outweighsData({
 /** Returns the row number of the header, below any title lines, or `null` if the sheet has none. */
 export function findHeaderRowNumber(sheet: Sheet): number | null {
   const sample = sheet.rows.slice(0, SAMPLE_ROW_COUNT);
-  const width = Math.max(...sample.map(countFilledCells));
+  const width = Math.max(...sample.map(row => countFilledCells(row.cells)));
   const candidates = sample
     .slice(0, MAX_LEADING_ROW_COUNT)
     .map((row, index) => describeCandidate(row, sample.slice(index + 1)));

@@ -114,6 +114,31 @@ describe('a row that cannot be imported', () => {
   });
 });
 
+describe('a sheet without a header', () => {
+  const lines = ['Lamp,2,red', 'Rug,3,blue', 'Vase,1,red'];
+
+  it('has its title lines left out, with the reason', async () => {
+    const { items, errors } = await planFile([
+      'Garage inventory',
+      'Exported:,2024-01-05',
+      ...lines,
+    ]);
+
+    const reason = 'It looks like a title, not an item.';
+    expect(errors).toMatchObject([
+      { rowNumber: 1, reason },
+      { rowNumber: 2, reason },
+    ]);
+    expect(items.map(item => item.name)).toEqual(['Lamp', 'Rug', 'Vase']);
+  });
+
+  it('keeps a first row with only a name when other rows are like it', async () => {
+    const { items } = await planFile(['Saw', ...lines, 'Awl']);
+
+    expect(items[0].name).toBe('Saw');
+  });
+});
+
 describe('a row with an item ID', () => {
   const id = generateId();
   const content = buildContent({

@@ -1,11 +1,11 @@
-import { isBlankCell } from '../cells';
+import { countFilledCells } from '../cells';
 import type { Sheet } from '../types';
 
+const SAMPLE_ROW_COUNT = 50;
+
 function holdsTable({ rows }: Sheet): boolean {
-  const wideRows = rows.filter(
-    row => row.cells.filter(cell => !isBlankCell(cell)).length > 1,
-  );
-  return wideRows.length > 1;
+  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
+  return sample.filter(row => countFilledCells(row.cells) > 1).length > 1;
 }
 
 /** Returns the first sheet that has several rows and columns, which a cover sheet lacks. */

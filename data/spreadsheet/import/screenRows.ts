@@ -1,13 +1,25 @@
-import { getCellText } from '../cells';
+import { type Checkpoint, forEachInChunks } from '@data/checkpoint';
+
+import { countFilledCells, getCellText } from '../cells';
 import type { SheetRow } from '../types';
 import { isUnitText } from '../values/numbers';
+import { isMetadataRow } from './findHeaderRow';
 import type { RowIssue, TableRow } from './types';
 
 const TOTAL_LABEL = /^(?:(?:grand )?totals?|sum|summe|gesamt):?$/i;
 
+const SAMPLE_ROW_COUNT = 50;
+
 const QUOTING_ADVICE = 'Text with a comma or semicolon needs quotation marks.';
 
-export interface ScreenedRows {
+interface SheetLayout {
+  hasHeader: boolean;
+  /** The header's cell count in delimited text, and otherwise `Infinity`. */
+  headerWidth: number;
+  isAppExport: boolean;
+}
+
+interface ScreenedRows {
   rows: TableRow[];
   errors: RowIssue[];
   warnings: RowIssue[];
@@ -30,6 +42,22 @@ function isUnitsRow(row: TableRow): boolean {
   return row.cells[0] === '' && texts.length > 0 && texts.every(isUnitText);
 }
 
+/**
+ * Counts the leading rows of a sheet without a header that are titles. A row
+ * with one cell is a title only if no row further down has just a name.
+ */
+function countTitleRows(rows: readonly TableRow[]): number {
+  const titleCount = rows.findIndex(
+    row => countFilledCells(row.cells) > 1 && !isMetadataRow(row),
+  );
+  const dataRows = rows.slice(titleCount, titleCount + SAMPLE_ROW_COUNT);
+  const isTable =
+    dataRows.length > titleCount &&
+    dataRows.length > 1 &&
+    dataRows.every(row => countFilledCells(row.cells) > 1);
+  return isTable ? titleCount : 0;
+}
+
 export function createRowIssue(
   { rowNumber }: SheetRow,
   reason: string,
@@ -37,15 +65,13 @@ export function createRowIssue(
   return { rowNumber, columnLabel: null, reason };
 }
 
-/**
- * Separates the rows whose shape shows that they are not items, so that they do not affect type inference.
- * `headerWidth` is the header's cell count in delimited text, and otherwise `Infinity`.
- */
-export function screenRows(
+/** Separates the rows whose shape shows that they are not items, so that they do not affect type inference. */
+export async function screenRows(
   rows: readonly SheetRow[],
-  headerWidth: number,
-  isAppExport: boolean,
-): ScreenedRows {
+  { hasHeader, headerWidth, isAppExport }: SheetLayout,
+  checkpoint: Checkpoint,
+): Promise<ScreenedRows> {
+  const titleCount = hasHeader ? 0 : countTitleRows(rows);
   const overlongCount = rows.filter(
     row => row.cells.length > headerWidth,
   ).length;
@@ -59,6 +85,9 @@ export function screenRows(
     if (row.cells.slice(width).some(cell => cell !== '')) {
       return `It has more cells than there are headings. ${QUOTING_ADVICE}`;
     }
+    if (index < titleCount) {
+      return 'It looks like a title, not an item.';
+    }
     if (index === 0 && isUnitsRow(row)) {
       return 'It looks like a row of units, not an item.';
     }
@@ -68,7 +97,7 @@ export function screenRows(
   };
 
   const screened: ScreenedRows = { rows: [], errors: [], warnings: [] };
-  rows.forEach((row, index) => {
+  await forEachInChunks(rows, checkpoint, (row, index) => {
     const error = findError(row, index);
     if (error !== null) {
       screened.errors.push(createRowIssue(row, error));

@@ -18,7 +18,7 @@ export interface TableColumn {
   header: string;
   /** A valid field label that no other column has. */
   label: string;
-  /** The non-empty cells, without repeats, in order of appearance. */
+  /** The non-empty cells, without repeats of a string or a number, in order of appearance. */
   distinctCells: Cell[];
   filledCount: number;
   /** Declared by an exported header, or else inferred. */

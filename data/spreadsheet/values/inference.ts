@@ -1,8 +1,15 @@
+import {
+  type Checkpoint,
+  everyInChunks,
+  forEachInChunks,
+} from '@data/checkpoint';
 import { DEFAULT_FORMAT } from '@data/defaults';
 import type { FieldFormat, FieldType } from '@data/model';
 
+import { isLiteralText } from '../cells';
 import { isDateHeader, isIdentifierHeader, isYearHeader } from '../headers';
 import type { Cell } from '../types';
+import type { ParsedDate } from './dates';
 import {
   DATE_NOTATIONS,
   DAY_NUMBER_NOTATION,
@@ -25,12 +32,36 @@ export function getUnit({
   return (prefix + suffix).trim();
 }
 
-function readsAllAsNumbers(
+/** Returns one column's non-empty cells without repeats, and their count with repeats. */
+export async function collectCells<Row>(
+  rows: readonly Row[],
+  getCell: (row: Row) => Cell,
+  checkpoint: Checkpoint,
+): Promise<{ distinctCells: Cell[]; filledCount: number }> {
+  const seenCells = new Set<Cell>();
+  const distinctCells: Cell[] = [];
+  let filledCount = 0;
+  await forEachInChunks(rows, checkpoint, row => {
+    const cell = getCell(row);
+    if (cell === '') {
+      return;
+    }
+    filledCount += 1;
+    if (!seenCells.has(cell)) {
+      seenCells.add(cell);
+      distinctCells.push(cell);
+    }
+  });
+  return { distinctCells, filledCount };
+}
+
+async function readsAllAsNumbers(
   cells: readonly Cell[],
   notation: Notation<ParsedNumber>,
-): boolean {
+  checkpoint: Checkpoint,
+): Promise<boolean> {
   const units = new Set<string>();
-  const areAllNumbers = cells.every(cell => {
+  const areAllNumbers = await everyInChunks(cells, checkpoint, cell => {
     const parsed = notation.parseCell(cell);
     units.add(parsed ? getUnit(parsed) : '');
     return parsed !== null && !parsed.resemblesCode;
@@ -44,27 +75,38 @@ function readsAllAsNumbers(
 }
 
 /** Returns a type other than text only if every one of the non-empty `cells` converts without loss. */
-export function inferFieldType(
+export async function inferFieldType(
   header: string,
   cells: readonly Cell[],
-): FieldType {
-  const hasLiteralText = cells.some(cell => typeof cell === 'object');
-  if (cells.length === 0 || hasLiteralText || isIdentifierHeader(header)) {
+  checkpoint: Checkpoint,
+): Promise<FieldType> {
+  if (
+    cells.length === 0 ||
+    isIdentifierHeader(header) ||
+    cells.some(isLiteralText)
+  ) {
     return 'string';
   }
-  if (
-    isDateHeader(header) &&
-    cells.every(cell => DAY_NUMBER_NOTATION.parseCell(cell))
-  ) {
+  const readsAllAsDates = (notation: Notation<ParsedDate>): Promise<boolean> =>
+    everyInChunks(
+      cells,
+      checkpoint,
+      cell => notation.parseCell(cell)?.hasTime === false,
+    );
+  if (isDateHeader(header) && (await readsAllAsDates(DAY_NUMBER_NOTATION))) {
     return 'date';
   }
-  if (NUMBER_NOTATIONS.some(notation => readsAllAsNumbers(cells, notation))) {
-    return 'number';
+  for (const notation of NUMBER_NOTATIONS) {
+    if (await readsAllAsNumbers(cells, notation, checkpoint)) {
+      return 'number';
+    }
   }
-  const areAllDates = DATE_NOTATIONS.some(notation =>
-    cells.every(cell => notation.parseCell(cell)?.hasTime === false),
-  );
-  return areAllDates ? 'date' : 'string';
+  for (const notation of DATE_NOTATIONS) {
+    if (await readsAllAsDates(notation)) {
+      return 'date';
+    }
+  }
+  return 'string';
 }
 
 /** Returns the ID of the one notation that the unambiguous `cells` use, or `null`. */

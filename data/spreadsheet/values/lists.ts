@@ -3,13 +3,13 @@ import { normalizeTags } from '@data/tags';
 
 /** How one column separates the elements of its lists. */
 export interface ListSyntax {
-  separator: RegExp;
+  separator: RegExp | string;
   /** A backslash makes the next character part of the element. */
   hasEscapes: boolean;
 }
 
-export const EXPORTED_PATH_SYNTAX = { separator: /\//, hasEscapes: true };
-export const EXPORTED_TAG_SYNTAX = { separator: /,/, hasEscapes: true };
+export const EXPORTED_PATH_SYNTAX = { separator: '/', hasEscapes: true };
+export const EXPORTED_TAG_SYNTAX = { separator: ',', hasEscapes: true };
 export const TYPED_TAG_SYNTAX = { separator: /[,;|\n]/, hasEscapes: false };
 
 export const SPACED_PATH_SEPARATOR = /\s[/\\>]\s|[›»→]|\s->\s/;
@@ -29,7 +29,10 @@ export function detectPathSyntax(texts: readonly string[]): ListSyntax {
   };
 }
 
-function splitEscaped(text: string, separator: RegExp): string[] {
+function splitEscaped(
+  text: string,
+  separator: ListSyntax['separator'],
+): string[] {
   const elements = [''];
   text.split(ESCAPE_SEQUENCE).forEach((part, index) => {
     const isEscapeSequence = index % 2 === 1;
@@ -43,9 +46,10 @@ function splitEscaped(text: string, separator: RegExp): string[] {
 }
 
 export function parseList(text: string, syntax: ListSyntax): string[] {
-  const elements = syntax.hasEscapes
-    ? splitEscaped(text, syntax.separator)
-    : text.split(syntax.separator);
+  const elements =
+    syntax.hasEscapes && text.includes('\\')
+      ? splitEscaped(text, syntax.separator)
+      : text.split(syntax.separator);
   return elements.map(element => element.trim()).filter(Boolean);
 }
 

@@ -1,8 +1,7 @@
 /** A notation is one way to read a column of numbers or dates, such as "day first". */
-import { addDays, formatDate } from '@data/dates';
-import type { FieldValue } from '@data/model';
+import { addDays } from '@data/dates';
 
-import { EXCEL_EPOCH, formatPlainNumber, getCellText } from '../cells';
+import { EXCEL_EPOCH, getCellText, isLiteralText } from '../cells';
 import type { Cell } from '../types';
 import { parseDateText, type ParsedDate } from './dates';
 import {
@@ -25,18 +24,25 @@ const EARLY_FIRST_YEAR = 1900;
 /** From 1954 to 2064. */
 const DAY_NUMBER = /^[2-5]\d{4}$/;
 
+/** `decimalMark` applies to text. An XLSX number has a decimal point. */
+function parseNumberCell(
+  cell: Cell,
+  decimalMark: DecimalMark,
+): ParsedNumber | null {
+  if (typeof cell === 'string' || isLiteralText(cell)) {
+    return parseNumberText(getCellText(cell), decimalMark);
+  }
+  const parsed = parseNumberText(getCellText(cell), '.');
+  return parsed && typeof cell === 'object'
+    ? { ...parsed, decimalCount: cell.decimalCount }
+    : parsed;
+}
+
 function createNumberNotation(
   id: string,
   decimalMark: DecimalMark,
 ): Notation<ParsedNumber> {
-  return {
-    id,
-    parseCell: cell =>
-      parseNumberText(
-        getCellText(cell),
-        typeof cell === 'number' ? '.' : decimalMark,
-      ),
-  };
+  return { id, parseCell: cell => parseNumberCell(cell, decimalMark) };
 }
 
 function createDateNotation(
@@ -70,74 +76,3 @@ export const DAY_NUMBER_NOTATION: Notation<ParsedDate> = {
       : null;
   },
 };
-
-export interface NotationQuestion {
-  /** A cell that the options read differently. */
-  example: string;
-  options: { notationId: string; label: string }[];
-}
-
-export interface Reading<Parsed extends ParsedValue = ParsedValue> {
-  notation: Notation<Parsed>;
-  /** The result for each cell, in order. */
-  results: (Parsed | null)[];
-}
-
-function countParsed({ results }: Reading): number {
-  return results.filter(result => result !== null).length;
-}
-
-function hasSameValues(left: Reading, right: Reading): boolean {
-  return left.results.every(
-    (result, index) => result?.value === right.results[index]?.value,
-  );
-}
-
-/** Returns the readings that parse the most `cells`. More than one means that the column is ambiguous. */
-export function findBestReadings<Parsed extends ParsedValue>(
-  cells: readonly Cell[],
-  notations: readonly Notation<Parsed>[],
-): Reading<Parsed>[] {
-  const readings = notations.map(notation => ({
-    notation,
-    results: cells.map(cell => notation.parseCell(cell)),
-  }));
-  const parsedCounts = readings.map(countParsed);
-  const bestCount = Math.max(...parsedCounts);
-  return readings
-    .filter((_, index) => parsedCounts[index] === bestCount)
-    .filter(
-      (reading, index, best) =>
-        !best.slice(0, index).some(other => hasSameValues(reading, other)),
-    );
-}
-
-function describeValue(value: FieldValue | undefined): string {
-  if (typeof value === 'number') {
-    return Number.isInteger(value)
-      ? `${value}, a whole number`
-      : `${formatPlainNumber(value)}, a decimal`;
-  }
-  return value === undefined ? 'Not valid' : formatDate(value, 'd MMMM yyyy');
-}
-
-/** Asks which of `readings` is right, using the cell that best tells them apart. */
-export function createNotationQuestion(
-  cells: readonly Cell[],
-  readings: readonly Reading[],
-): NotationQuestion {
-  const scores = cells.map((_, index) => {
-    const values = readings.map(({ results }) => results[index]?.value);
-    return new Set(values).size;
-  });
-  const exampleIndex = scores.indexOf(
-    scores.reduce((best, score) => Math.max(best, score), 0),
-  );
-  return {
-    example: getCellText(cells[exampleIndex] ?? ''),
-    options: readings.map(({ notation, results }) => ({
-      notationId: notation.id,
-      label: describeValue(results[exampleIndex]?.value),
-    })),
-  };
-}

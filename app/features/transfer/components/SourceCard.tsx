@@ -25,7 +25,7 @@ export function SourceCard({
 }: SourceCardProps): ReactNode {
   const { locale } = useServices();
   const headerChoices: Choice<number | null>[] = [
-    { value: null, label: 'None', subtitle: 'Every row is an item' },
+    { value: null, label: 'None', subtitle: 'The file has only items' },
     ...planner.sheet.rows
       .slice(0, MAX_LEADING_ROW_COUNT)
       .map(({ rowNumber, cells }) => ({
