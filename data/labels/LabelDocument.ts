@@ -1,3 +1,4 @@
+import { strToU8, zlibSync } from 'fflate';
 import {
   concatTransformationMatrix,
   drawObject,
@@ -129,7 +130,9 @@ export class LabelDocument {
     const path = runs
       .map(({ column, row, length }) => `${column} ${row} ${length} 1 re`)
       .join('\n');
-    const form = context.flateStream(`${path}\nf`, {
+    // pdf-lib's `flateStream` has a fixed compression level, which is slow on Hermes.
+    const form = context.stream(zlibSync(strToU8(`${path}\nf`), { level: 1 }), {
+      Filter: 'FlateDecode',
       Type: 'XObject',
       Subtype: 'Form',
       BBox: [0, 0, size, size],
