@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"stowbook.app/server/internal/apierror"
+	"stowbook.app/server/internal/concurrency"
 	"stowbook.app/server/internal/contract"
 	"stowbook.app/server/internal/database"
 	"stowbook.app/server/internal/realtime"
@@ -15,14 +16,16 @@ import (
 
 // Store reads and writes collections.
 type Store struct {
-	db      *gorm.DB
-	broker  *realtime.Broker
-	writers writerQueue
+	db     *gorm.DB
+	broker *realtime.Broker
+	// The writers of a collection wait here instead of on the row lock, where each would hold a
+	// pooled connection.
+	writers concurrency.Queue
 }
 
 // NewStore returns a Store. A process needs exactly one, because it holds the writer queue.
 func NewStore(db *gorm.DB, broker *realtime.Broker) *Store {
-	return &Store{db: db, broker: broker, writers: writerQueue{entries: map[uuid.UUID]*queueEntry{}}}
+	return &Store{db: db, broker: broker}
 }
 
 // Write runs work in a transaction that holds the collection's lock. It checks no role, and also
@@ -33,7 +36,7 @@ func NewStore(db *gorm.DB, broker *realtime.Broker) *Store {
 // must use only tx: a second connection can deadlock the pool.
 func (s *Store) Write(ctx context.Context, collectionID uuid.UUID, work func(tx *gorm.DB, row *Row) error) error {
 	var before, row Row
-	err := s.writers.runExclusively(ctx, collectionID, func() error {
+	err := s.writers.RunExclusively(ctx, collectionID, func() error {
 		return database.Transact(ctx, s.db, func(tx *gorm.DB) (err error) {
 			if before, err = Lock(tx, collectionID); err != nil {
 				return err

@@ -1,4 +1,4 @@
-// Package concurrency bounds the expensive requests that one instance serves at once.
+// Package concurrency bounds the work that one instance does at once.
 package concurrency
 
 import (

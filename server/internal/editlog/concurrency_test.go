@@ -6,31 +6,11 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"stowbook.app/server/internal/apitest"
-	"stowbook.app/server/internal/collection"
 	"stowbook.app/server/internal/contract"
 	"stowbook.app/server/internal/testsupport"
 )
-
-// beginTransaction returns a transaction that is rolled back unless the test commits it.
-func beginTransaction(t *testing.T, server *apitest.Server) *gorm.DB {
-	t.Helper()
-	tx := server.DB.Begin()
-	require.NoError(t, tx.Error)
-	t.Cleanup(func() { tx.Rollback() })
-	return tx
-}
-
-// holdCollectionLock locks the device's collection until the returned transaction ends.
-func holdCollectionLock(t *testing.T, device *apitest.Device) *gorm.DB {
-	t.Helper()
-	tx := beginTransaction(t, device.Server)
-	_, err := collection.Lock(tx, device.CollectionID)
-	require.NoError(t, err)
-	return tx
-}
 
 func startPush(device *apitest.Device, edit apitest.Edit) func() contract.EditResult {
 	waitForResponse := device.StartRequest(http.MethodPost, "/sync", device.BuildPush(edit))
@@ -45,7 +25,7 @@ func TestIncrementSentToTwoInstancesAtOnceCountsOnce(t *testing.T) {
 	owner := apitest.StartOwner(t)
 	itemID, fieldID := owner.CreateItem("Soup", nil), owner.CreateField("Portions", "number")
 	increment := apitest.NewIncrement(itemID, fieldID, 1)
-	lock := holdCollectionLock(t, owner)
+	lock := owner.Server.LockCollection(owner.CollectionID)
 	waitForFirst, waitForSecond := startPush(owner, increment), startPush(openOnSecondInstance(owner), increment)
 	owner.Server.WaitForBlockedSessions(2)
 
@@ -58,7 +38,7 @@ func TestIncrementSentToTwoInstancesAtOnceCountsOnce(t *testing.T) {
 func TestWriterWhoIsDemotedWhileWaitingForTheLockCannotWrite(t *testing.T) {
 	owner := apitest.StartOwner(t)
 	writer := owner.SignUpMember("Ben", contract.RoleWRITE)
-	lock := holdCollectionLock(t, owner)
+	lock := owner.Server.LockCollection(owner.CollectionID)
 	waitForResult := startPush(writer, newItemCreation())
 	owner.Server.WaitForBlockedSessions(1)
 
@@ -72,7 +52,7 @@ func TestWaitingWritersOfOneCollectionDoNotStallAnother(t *testing.T) {
 	const writerCount = 200
 	owner := apitest.StartOwner(t)
 	other := owner.Server.SignUpOwner("Ben")
-	lock := holdCollectionLock(t, owner)
+	lock := owner.Server.LockCollection(owner.CollectionID)
 	var waits []func() contract.EditResult
 	for range writerCount {
 		waits = append(waits, startPush(owner, newItemCreation()))
@@ -92,8 +72,7 @@ func TestCreationThatLosesAnIDToAnotherCollectionIsNotFound(t *testing.T) {
 	owner := apitest.StartOwner(t)
 	other := owner.Server.SignUpOwner("Ben")
 	creation := newItemCreation()
-	rival := beginTransaction(t, owner.Server)
-	require.NoError(t, rival.Exec("INSERT INTO items (id, collection_id, name, version) VALUES (?, ?, 'Book', 1)", creation.EntityID, other.CollectionID).Error)
+	rival := owner.Server.BeginTransaction("INSERT INTO items (id, collection_id, name, version) VALUES (?, ?, 'Book', 1)", creation.EntityID, other.CollectionID)
 	waitForResult := startPush(owner, creation)
 	owner.Server.WaitForBlockedSessions(1)
 
@@ -108,7 +87,7 @@ func TestAccountDeletionDoesNotDeadlockWithThatUsersPush(t *testing.T) {
 	owner := apitest.StartOwner(t)
 	writer := owner.SignUpMember("Ben", contract.RoleWRITE)
 	itemID := writer.CreateItem("Coin", nil)
-	lock := holdCollectionLock(t, owner)
+	lock := owner.Server.LockCollection(owner.CollectionID)
 	waitForResult := startPush(writer, apitest.NewItemUpdate(itemID, JSON{"name": "Écu"}))
 	owner.Server.WaitForBlockedSessions(1)
 	waitForDeletion := writer.StartRequest(http.MethodDelete, "/account", nil)

@@ -117,12 +117,13 @@ func (l loader) loadContainers() error {
 }
 
 // loadWithAncestors stops at the nearest live container unless a container is edited, which can
-// need the cycle check. OFFSET 0 keeps each recursion step an index lookup.
+// need the cycle check. OFFSET 0 keeps each recursion step an index lookup. The IDs are joined,
+// because the planner scans a small table, where ANY would compare each row with each ID.
 func (l loader) loadWithAncestors(containerIDs idSet) error {
 	editsContainer := slices.ContainsFunc(l.edits, func(e edit.Edit) bool { return e.EntityType == contract.EntityTypeContainer })
 	containers, err := queryByIDs[catalog.Container](l.tx, `
 		WITH RECURSIVE path AS (
-			SELECT * FROM containers WHERE id = ANY(?)
+			SELECT * FROM containers WHERE id IN (SELECT unnest(?::uuid[]))
 			UNION
 			SELECT parent.* FROM path, LATERAL (SELECT * FROM containers WHERE id = path.parent_id OFFSET 0) parent
 			WHERE ? OR path.deleted_at IS NOT NULL

@@ -24,11 +24,14 @@ const MaxEditCount = 1000
 type Service struct {
 	db          *gorm.DB
 	collections *collection.Store
+	committer   *groupCommitter
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, collections *collection.Store) *Service {
-	return &Service{db: db, collections: collections}
+	service := &Service{db: db, collections: collections}
+	service.committer = newGroupCommitter(service.writeGroup)
+	return service
 }
 
 // submission is one edit of a push, with the result that it has received so far.
@@ -50,40 +53,52 @@ func (s *Service) Push(ctx context.Context, authorID uuid.UUID, edits []json.Raw
 		return contract.PushResponse{}, err
 	}
 	serverTime := time.Now().UnixMilli()
-	submissions := parseSubmissions(edits)
-	for _, group := range groupByCollection(submissions) {
-		err := s.collections.Write(ctx, group[0].CollectionID, func(tx *gorm.DB, locked *collection.Row) error {
-			err := applySubmissions(tx, locked, authorID, group)
-			serverTime = max(serverTime, locked.ServerTime)
-			return err
-		})
+	submissions := parseSubmissions(authorID, edits)
+	for _, push := range splitByCollection(submissions) {
+		err := s.committer.commitPush(ctx, push)
 		if apierror.HasCode(err, contract.ErrorCodeNotFound) {
-			rejectAll(group, apierror.NotFound())
+			rejectAll(push.submissions, apierror.NotFound())
 		} else if err != nil {
-			return contract.PushResponse{}, fmt.Errorf("push to collection %s: %w", group[0].CollectionID, err)
+			return contract.PushResponse{}, fmt.Errorf("push to collection %s: %w", push.collectionID, err)
 		}
+		serverTime = max(serverTime, push.serverTime)
 	}
 	return contract.PushResponse{Results: listResults(submissions), Epoch: epoch, ServerTime: serverTime}, nil
+}
+
+func (s *Service) writeGroup(ctx context.Context, group []*collectionPush) error {
+	var submissions []*submission
+	for _, push := range group {
+		submissions = append(submissions, push.submissions...)
+	}
+	return s.collections.Write(ctx, group[0].collectionID, func(tx *gorm.DB, locked *collection.Row) error {
+		err := applySubmissions(tx, locked, submissions)
+		for _, push := range group {
+			push.serverTime = locked.ServerTime
+		}
+		return err
+	})
 }
 
 // Apply is Push inside a transaction that has locked or inserted the collection. The caller
 // passes at most MaxEditCount edits, and saves the collection's row afterwards.
 func Apply(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, edits []json.RawMessage) ([]contract.EditResult, error) {
-	submissions := parseSubmissions(edits)
-	for _, group := range groupByCollection(submissions) {
-		if group[0].CollectionID != locked.ID {
-			rejectAll(group, apierror.NotFound())
-		} else if err := applySubmissions(tx, locked, authorID, group); err != nil {
+	submissions := parseSubmissions(authorID, edits)
+	for _, push := range splitByCollection(submissions) {
+		if push.collectionID != locked.ID {
+			rejectAll(push.submissions, apierror.NotFound())
+		} else if err := applySubmissions(tx, locked, push.submissions); err != nil {
 			return nil, err
 		}
 	}
 	return listResults(submissions), nil
 }
 
-func parseSubmissions(edits []json.RawMessage) []*submission {
+func parseSubmissions(authorID uuid.UUID, edits []json.RawMessage) []*submission {
 	submissions := make([]*submission, len(edits))
 	for index, text := range edits {
 		parsed, problems := edit.Parse(text)
+		parsed.AuthorID = authorID
 		submissions[index] = &submission{Edit: parsed}
 		if len(problems) > 0 {
 			submissions[index].invalidity = apierror.InvalidFields(problems)
@@ -93,24 +108,24 @@ func parseSubmissions(edits []json.RawMessage) []*submission {
 	return submissions
 }
 
-// groupByCollection keeps the order of the push, and omits the edits that name no collection or
+// splitByCollection keeps the order of the push, and omits the edits that name no collection or
 // have no ID.
-func groupByCollection(submissions []*submission) [][]*submission {
-	var groups [][]*submission
-	groupIndexes := map[uuid.UUID]int{}
+func splitByCollection(submissions []*submission) []*collectionPush {
+	var pushes []*collectionPush
+	pushesByCollection := map[uuid.UUID]*collectionPush{}
 	for _, submitted := range submissions {
 		if !submitted.IsAddressable() {
 			continue
 		}
-		index, exists := groupIndexes[submitted.CollectionID]
-		if !exists {
-			index = len(groups)
-			groupIndexes[submitted.CollectionID] = index
-			groups = append(groups, nil)
+		push := pushesByCollection[submitted.CollectionID]
+		if push == nil {
+			push = &collectionPush{collectionID: submitted.CollectionID}
+			pushesByCollection[push.collectionID] = push
+			pushes = append(pushes, push)
 		}
-		groups[index] = append(groups[index], submitted)
+		push.submissions = append(push.submissions, submitted)
 	}
-	return groups
+	return pushes
 }
 
 func rejectAll(submissions []*submission, rejection *apierror.Error) {

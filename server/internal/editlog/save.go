@@ -7,9 +7,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"stowbook.app/server/internal/catalog"
+	"stowbook.app/server/internal/database"
 	"stowbook.app/server/internal/merge"
 )
 
@@ -24,7 +24,7 @@ func saveState(tx *gorm.DB, state *merge.State, initialVersion int64) error {
 	if err := saveRows(tx, state.Items, state.CreatedItemIDs, func(row *catalog.Item) bool { return row.Version > initialVersion }); err != nil {
 		return err
 	}
-	if err := updateRows(tx, slices.Collect(maps.Values(state.ChangedPhotos))); err != nil {
+	if err := database.OverwriteRows(tx, slices.Collect(maps.Values(state.ChangedPhotos))); err != nil {
 		return err
 	}
 	if state.Collection.Version == initialVersion {
@@ -42,31 +42,13 @@ func saveRows[Row any](tx *gorm.DB, rows map[uuid.UUID]*Row, createdIDs map[uuid
 			changedRows = append(changedRows, row)
 		}
 	}
-	if err := insertRows(tx, createdRows); err != nil {
+	// One statement holds every created row, because a container can precede its parent. It is a
+	// plain INSERT: when another collection takes an ID first, the unique violation restarts the
+	// transaction, which then finds that row.
+	if err := database.InsertRows(tx, createdRows); err != nil {
 		return err
 	}
-	return updateRows(tx, changedRows)
-}
-
-// insertRows is a plain INSERT: when another collection takes an ID first, the unique violation
-// restarts the transaction, which then finds that row. One statement holds every row of a push,
-// because a container can precede its parent in rows.
-func insertRows[Row any](tx *gorm.DB, rows []*Row) error {
-	if len(rows) == 0 {
-		return nil
-	}
-	return tx.Create(rows).Error
-}
-
-// updateRows overwrites rows that were loaded under the collection's lock. The upsert always
-// meets its conflict; it is GORM's way to update many rows in one statement.
-func updateRows[Row any](tx *gorm.DB, rows []*Row) error {
-	for batch := range slices.Chunk(rows, MaxEditCount) {
-		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(batch).Error; err != nil {
-			return err
-		}
-	}
-	return nil
+	return database.OverwriteRows(tx, changedRows)
 }
 
 // updateItemLocations writes the items of a cascade, which all have the same Deletion.

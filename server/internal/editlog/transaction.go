@@ -12,27 +12,33 @@ import (
 	"stowbook.app/server/internal/apierror"
 	"stowbook.app/server/internal/catalog"
 	"stowbook.app/server/internal/collection"
+	"stowbook.app/server/internal/database"
 	"stowbook.app/server/internal/edit"
 	"stowbook.app/server/internal/merge"
 )
 
-// transaction applies one author's edits to one locked collection.
+// transaction applies edits to one locked collection.
 type transaction struct {
-	tx       *gorm.DB
-	locked   *collection.Row
-	authorID uuid.UUID
-	access   collection.Access
-	now      time.Time
+	tx             *gorm.DB
+	locked         *collection.Row
+	now            time.Time
+	accessByAuthor map[uuid.UUID]collection.Access
 	// records holds the stored and the new records of the submitted IDs.
 	records map[uuid.UUID]*Record
-	// ledBatchIDs holds the batches that have a new record with LeadsBatch.
-	ledBatchIDs map[uuid.UUID]bool
+	// ledBatches holds the batches that have a new record with LeadsBatch.
+	ledBatches map[batchKey]bool
 }
 
-// applySubmissions sets the result of each submission. It reads the log and the role after the
+// batchKey includes the author, because a batch ID is the client's choice.
+type batchKey struct {
+	authorID uuid.UUID
+	batchID  uuid.UUID
+}
+
+// applySubmissions sets the result of each submission. It reads the log and the roles after the
 // lock is held, so it sees every earlier copy of an edit and every earlier change of role.
-func applySubmissions(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, submissions []*submission) (err error) {
-	t := transaction{tx: tx, locked: locked, authorID: authorID, now: time.Now(), ledBatchIDs: map[uuid.UUID]bool{}}
+func applySubmissions(tx *gorm.DB, locked *collection.Row, submissions []*submission) (err error) {
+	t := transaction{tx: tx, locked: locked, now: time.Now(), ledBatches: map[batchKey]bool{}}
 	editIDs := make([]uuid.UUID, len(submissions))
 	for index, submitted := range submissions {
 		editIDs[index] = submitted.ID
@@ -40,7 +46,7 @@ func applySubmissions(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, s
 	if t.records, err = loadRecords(tx, locked.ID, editIDs); err != nil {
 		return err
 	}
-	if t.access, err = collection.GetAccess(tx, locked.ID, authorID); err != nil {
+	if t.accessByAuthor, err = loadAccess(tx, locked.ID, submissions); err != nil {
 		return err
 	}
 	mergeable, rejectedRecords := t.admitSubmissions(submissions)
@@ -50,25 +56,41 @@ func applySubmissions(tx *gorm.DB, locked *collection.Row, authorID uuid.UUID, s
 		}
 	}
 	for _, submitted := range submissions {
-		if record := t.records[submitted.ID]; record != nil && record.AuthorID.UUID == authorID {
+		if record := t.records[submitted.ID]; record != nil && record.AuthorID.UUID == submitted.AuthorID {
 			submitted.result = record.Result
 		}
 	}
-	return insertRows(tx, rejectedRecords)
+	return database.InsertRows(tx, rejectedRecords)
+}
+
+func loadAccess(tx *gorm.DB, collectionID uuid.UUID, submissions []*submission) (map[uuid.UUID]collection.Access, error) {
+	accessByAuthor := map[uuid.UUID]collection.Access{}
+	for _, submitted := range submissions {
+		if _, isLoaded := accessByAuthor[submitted.AuthorID]; isLoaded {
+			continue
+		}
+		access, err := collection.GetAccess(tx, collectionID, submitted.AuthorID)
+		if err != nil {
+			return nil, err
+		}
+		accessByAuthor[submitted.AuthorID] = access
+	}
+	return accessByAuthor, nil
 }
 
 // admitSubmissions adds a record for each new edit of a current or former member. It returns the
 // edits among them that are valid and permitted, and the records of the others.
 func (t *transaction) admitSubmissions(submissions []*submission) (mergeable []edit.Edit, rejectedRecords []*Record) {
-	wasEverMember := t.access.Role != collection.NoRole || t.access.IsFormerMember
 	for _, submitted := range submissions {
-		rejection, _ := errors.AsType[*apierror.Error](t.access.Require(submitted.GetRequiredRole()))
+		access := t.accessByAuthor[submitted.AuthorID]
+		wasEverMember := access.Role != collection.NoRole || access.IsFormerMember
+		rejection, _ := errors.AsType[*apierror.Error](access.Require(submitted.GetRequiredRole()))
 		if t.records[submitted.ID] != nil || !wasEverMember {
 			// The record's result replaces this one when the record has the same author.
 			submitted.result = newRejectedResult(submitted.RawID, cmp.Or(rejection, merge.ErrAlreadyExists))
 			continue
 		}
-		record := t.addRecord(submitted.ID)
+		record := t.addRecord(submitted.Edit)
 		if rejection = cmp.Or(rejection, submitted.invalidity); rejection != nil {
 			record.Result = newRejectedResult(submitted.RawID, rejection)
 			rejectedRecords = append(rejectedRecords, record)
@@ -79,9 +101,9 @@ func (t *transaction) admitSubmissions(submissions []*submission) (mergeable []e
 	return mergeable, rejectedRecords
 }
 
-func (t *transaction) addRecord(editID uuid.UUID) *Record {
-	record := &Record{CollectionID: t.locked.ID, ID: editID, AuthorID: catalog.Reference(t.authorID), CreatedAt: t.now}
-	t.records[editID] = record
+func (t *transaction) addRecord(e edit.Edit) *Record {
+	record := &Record{CollectionID: t.locked.ID, ID: e.ID, AuthorID: catalog.Reference(e.AuthorID), CreatedAt: t.now}
+	t.records[e.ID] = record
 	return record
 }
 
@@ -105,7 +127,7 @@ func splitAtCascades(edits []edit.Edit) [][]edit.Edit {
 // also writes the records, because a later sequence can have to replay their increments.
 func (t *transaction) mergeSequence(edits []edit.Edit) error {
 	initialVersion := t.locked.Version
-	state := merge.NewState(t.locked, t.authorID, t.now)
+	state := merge.NewState(t.locked, t.now)
 	if err := loadState(t.tx, state, edits); err != nil {
 		return err
 	}
@@ -126,17 +148,18 @@ func (t *transaction) mergeSequence(edits []edit.Edit) error {
 	if err := saveState(t.tx, state, initialVersion); err != nil {
 		return err
 	}
-	return insertRows(t.tx, records)
+	return database.InsertRows(t.tx, records)
 }
 
 func (t *transaction) addActivity(record *Record, e edit.Edit, outcome merge.Outcome) {
+	batch := batchKey{authorID: e.AuthorID, batchID: e.BatchID}
 	record.BatchID = catalog.Reference(e.BatchID)
-	record.LeadsBatch = !t.ledBatchIDs[e.BatchID]
+	record.LeadsBatch = !t.ledBatches[batch]
 	record.Version = t.locked.Version
 	record.EntityType = e.EntityType
 	record.Operation = e.Operation
 	record.SubjectID = catalog.Reference(outcome.SubjectID)
 	record.SubjectName = outcome.SubjectName
 	record.Differences = outcome.Differences
-	t.ledBatchIDs[e.BatchID] = true
+	t.ledBatches[batch] = true
 }

@@ -6,11 +6,12 @@ import (
 	"stowbook.app/server/internal/edit"
 )
 
-func (s *State) deleteContainer(container *catalog.Container, deleteMode string) Outcome {
+func (s *State) deleteContainer(container *catalog.Container, e edit.Edit) Outcome {
 	if container.IsDeleted() {
 		return Outcome{}
 	}
-	container.Deletion = s.newDeletion()
+	deleteMode := e.GetValue(edit.KeyDeleteMode)
+	container.Deletion = s.newDeletion(e.AuthorID)
 	container.Version = s.Collection.NextVersion()
 	s.Collection.ContainerCount--
 	if deleteMode == edit.DeleteModeRecursive {

@@ -19,7 +19,7 @@ func (s *State) applyToContainer(e edit.Edit) (Outcome, *apierror.Error) {
 	case !exists:
 		return Outcome{}, errNotFound
 	case e.Operation == contract.OperationDelete:
-		return s.deleteContainer(container, e.GetValue(edit.KeyDeleteMode).(string)), nil
+		return s.deleteContainer(container, e), nil
 	case container.IsPurged:
 		return Outcome{}, errNotFound
 	case e.Operation == contract.OperationRestore:

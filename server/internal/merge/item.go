@@ -4,6 +4,8 @@ import (
 	"maps"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"stowbook.app/server/internal/apierror"
 	"stowbook.app/server/internal/catalog"
 	"stowbook.app/server/internal/contract"
@@ -20,7 +22,7 @@ func (s *State) applyToItem(e edit.Edit) (Outcome, *apierror.Error) {
 	case !exists:
 		return Outcome{}, errNotFound
 	case e.Operation == contract.OperationDelete:
-		return s.deleteItem(item), nil
+		return s.deleteItem(item, e.AuthorID), nil
 	case item.IsPurged:
 		return Outcome{}, errNotFound
 	case e.Operation == contract.OperationRestore:
@@ -46,7 +48,7 @@ func (s *State) createItem(e edit.Edit) (Outcome, *apierror.Error) {
 		FieldValues:  map[string]any{},
 		Tags:         []string{},
 		Timestamps:   catalog.Timestamps{},
-		CreatedBy:    catalog.Reference(s.AuthorID),
+		CreatedBy:    catalog.Reference(e.AuthorID),
 	}
 	initializeRow(item, changes, setItemValue)
 	if len(item.Tags) > catalog.MaxTagCount {
@@ -80,11 +82,11 @@ func (s *State) updateItem(stored *catalog.Item, changes []edit.Change) (Outcome
 	return newItemUpdateOutcome(item, differences, droppedKeys), nil
 }
 
-func (s *State) deleteItem(item *catalog.Item) Outcome {
+func (s *State) deleteItem(item *catalog.Item, authorID uuid.UUID) Outcome {
 	if item.IsDeleted() {
 		return Outcome{}
 	}
-	item.Deletion = s.newDeletion()
+	item.Deletion = s.newDeletion(authorID)
 	s.storeItem(item)
 	s.Collection.ItemCount--
 	return newOutcome(item.ID, item.Name)

@@ -14,7 +14,6 @@ import (
 // version is above the version that the collection had before the sequence.
 type State struct {
 	Collection *collection.Row
-	AuthorID   uuid.UUID
 	Now        time.Time
 
 	// Containers includes the parent of each deleted container that it includes. When the sequence
@@ -62,11 +61,10 @@ type ItemLocation struct {
 }
 
 // NewState returns a state without rows, and advances the collection's server time to now.
-func NewState(locked *collection.Row, authorID uuid.UUID, now time.Time) *State {
+func NewState(locked *collection.Row, now time.Time) *State {
 	locked.ServerTime = max(locked.ServerTime, now.UnixMilli())
 	return &State{
 		Collection:          locked,
-		AuthorID:            authorID,
 		Now:                 now,
 		Containers:          map[uuid.UUID]*catalog.Container{},
 		Fields:              map[uuid.UUID]*catalog.Field{},
@@ -81,6 +79,6 @@ func NewState(locked *collection.Row, authorID uuid.UUID, now time.Time) *State 
 	}
 }
 
-func (s *State) newDeletion() catalog.Deletion {
-	return catalog.Deletion{DeletedAt: &s.Now, DeletedBy: catalog.Reference(s.AuthorID)}
+func (s *State) newDeletion(authorID uuid.UUID) catalog.Deletion {
+	return catalog.Deletion{DeletedAt: &s.Now, DeletedBy: catalog.Reference(authorID)}
 }
