@@ -76,7 +76,7 @@ func (o *operation) limitBody(c *echo.Context) error {
 }
 
 func bufferJSONBody(request *http.Request) error {
-	body, err := io.ReadAll(request.Body)
+	body, err := readBody(request)
 	if err != nil {
 		return echo.ErrBadRequest.Wrap(err)
 	}
@@ -85,6 +85,13 @@ func bufferJSONBody(request *http.Request) error {
 	}
 	request.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
+}
+
+// readBody allocates once for a body that declares its length, which limitBody has bounded.
+func readBody(request *http.Request) ([]byte, error) {
+	buffer := bytes.NewBuffer(make([]byte, 0, max(request.ContentLength, 0)+bytes.MinRead))
+	_, err := buffer.ReadFrom(request.Body)
+	return buffer.Bytes(), err
 }
 
 // measureJSONDepth returns the deepest nesting of arrays and objects. It does not validate document.

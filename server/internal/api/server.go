@@ -60,6 +60,7 @@ func NewHandler(server *Server, allowedOrigins []string, trustedProxies []netip.
 	router := echo.NewWithConfig(echo.Config{
 		Logger:           server.Logger,
 		HTTPErrorHandler: server.writeError,
+		JSONSerializer:   jsonSerializer{},
 		IPExtractor:      newIPExtractor(trustedProxies),
 	})
 	router.Use(server.observeRequest, middleware.Recover())

@@ -8,6 +8,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/go-json-experiment/json/jsontext"
+	jsonv1 "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
 
 	"stowbook.app/server/internal/contract"
@@ -38,8 +40,8 @@ type wireEdit struct {
 }
 
 type wireChange struct {
-	Value     json.RawMessage `json:"value"`
-	Timestamp *float64        `json:"timestamp"`
+	Value     jsontext.Value `json:"value"`
+	Timestamp *float64       `json:"timestamp"`
 }
 
 // Parse decodes and validates one edit. When problems is not empty the edit is invalid: it has
@@ -47,7 +49,7 @@ type wireChange struct {
 func Parse(text json.RawMessage) (parsed Edit, problems contract.FieldErrors) {
 	var wire wireEdit
 	// After a type mismatch, Unmarshal still fills the other members.
-	decodeErr := json.Unmarshal(text, &wire)
+	decodeErr := jsonv1.Unmarshal(text, &wire)
 	parsed = Edit{
 		RawID:        wire.ID,
 		ID:           parseID(wire.ID),
@@ -141,7 +143,7 @@ func parseChange(rules schema, key string, wire wireChange) (Change, string) {
 		return Change{}, problem
 	}
 	var value any
-	if err := json.Unmarshal(wire.Value, &value); err != nil {
+	if err := jsonv1.Unmarshal(wire.Value, &value); err != nil {
 		return Change{}, "The value is missing or out of range."
 	}
 	if !isWellFormedUnicode(wire.Value) {
@@ -169,6 +171,12 @@ func parseKey(rules schema, key string) (Change, valueParser, string) {
 		return Change{Key: TagKeyPrefix + tag}, parseTagState, validate.Name(tag, maxTagLength)
 	}
 	return Change{}, nil, problemUnknownKey
+}
+
+// isWellFormedUnicode reports whether a JSON text is free of invalid UTF-8 and lone surrogates.
+// Unmarshal replaces both with U+FFFD, so they cannot be detected after decoding.
+func isWellFormedUnicode(text []byte) bool {
+	return jsontext.Value(text).IsValid(jsontext.AllowDuplicateNames(true))
 }
 
 // sanitizeKey shortens a client's key and replaces NUL, so that a rejection that names the key
