@@ -1,6 +1,10 @@
 package activity
 
-import "gorm.io/gorm"
+import (
+	"gorm.io/gorm"
+
+	"stowbook.app/server/internal/database"
+)
 
 const selectItemActions = `
 	SELECT id AS entry_id, version AS entry_version, author_id, created_at,
@@ -55,6 +59,9 @@ const selectBatchActions = `
 
 // readActions returns the actions of the PageSize + 1 latest entries below beforeVersion.
 func readActions(tx *gorm.DB, query Query, beforeVersion int64) (rows []actionRow, err error) {
+	if err := database.PreferIndexScans(tx); err != nil {
+		return nil, err
+	}
 	statement := selectBatchActions
 	if query.ItemID != nil {
 		statement = selectItemActions

@@ -62,6 +62,9 @@ func List(ctx context.Context, db *gorm.DB, collectionID, userID uuid.UUID, curs
 		if err := collection.Authorize(tx, collectionID, userID, contract.RoleREAD); err != nil {
 			return err
 		}
+		if err := database.PreferIndexScans(tx); err != nil {
+			return err
+		}
 		return tx.Raw(selectEntries, map[string]any{
 			"collectionID": collectionID,
 			"cutoff":       getCutoff(),
