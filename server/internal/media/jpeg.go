@@ -43,18 +43,18 @@ var (
 // includes the entropy-coded data.
 type jpegSegment []byte
 
-func (s jpegSegment) marker() byte    { return s[1] }
-func (s jpegSegment) payload() []byte { return s[segmentHeaderBytes:] }
+func (s jpegSegment) getMarker() byte    { return s[1] }
+func (s jpegSegment) getPayload() []byte { return s[segmentHeaderBytes:] }
 
 // isMetadata reports whether the image's pixels and colors are the same without s.
 func (s jpegSegment) isMetadata() bool {
-	switch marker := s.marker(); marker {
+	switch marker := s.getMarker(); marker {
 	case markerApp0:
-		return !bytes.HasPrefix(s.payload(), []byte("JFIF\x00")) || len(s.payload()) != jfifPayloadBytes
+		return !bytes.HasPrefix(s.getPayload(), []byte("JFIF\x00")) || len(s.getPayload()) != jfifPayloadBytes
 	case markerApp2:
-		return !bytes.HasPrefix(s.payload(), []byte("ICC_PROFILE\x00"))
+		return !bytes.HasPrefix(s.getPayload(), []byte("ICC_PROFILE\x00"))
 	case markerApp14:
-		return !bytes.HasPrefix(s.payload(), []byte("Adobe"))
+		return !bytes.HasPrefix(s.getPayload(), []byte("Adobe"))
 	default:
 		return marker == markerComment || (marker >= markerApp0 && marker <= markerApp15)
 	}
@@ -120,8 +120,8 @@ func joinWithoutMetadata(segments []jpegSegment) []byte {
 // findEXIF returns the TIFF structure of the first EXIF segment, or nil.
 func findEXIF(segments []jpegSegment) []byte {
 	for _, segment := range segments {
-		tiff, isEXIF := bytes.CutPrefix(segment.payload(), []byte("Exif\x00\x00"))
-		if isEXIF && segment.marker() == markerApp1 {
+		tiff, isEXIF := bytes.CutPrefix(segment.getPayload(), []byte("Exif\x00\x00"))
+		if isEXIF && segment.getMarker() == markerApp1 {
 			return tiff
 		}
 	}

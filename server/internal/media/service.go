@@ -3,7 +3,6 @@ package media
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 
 	"github.com/google/uuid"
@@ -13,6 +12,7 @@ import (
 	"stowbook.app/server/internal/apierror"
 	"stowbook.app/server/internal/collection"
 	"stowbook.app/server/internal/concurrency"
+	"stowbook.app/server/internal/database"
 )
 
 // MaxPhotoCount limits the photos of one item.
@@ -48,23 +48,21 @@ func NewService(db *gorm.DB, collections *collection.Store, store *Store, logger
 	}
 }
 
+type photoLocation struct {
+	CollectionID  uuid.UUID
+	FileID        uuid.UUID
+	IsItemDeleted bool
+}
+
 // OpenPhoto returns a reader of the photo for a user who can see its item. The caller closes it.
 func (s *Service) OpenPhoto(ctx context.Context, userID, publicID uuid.UUID, size Size) (*blob.Reader, error) {
 	db := s.db.WithContext(ctx)
-	var photo struct {
-		CollectionID  uuid.UUID
-		FileID        uuid.UUID
-		IsItemDeleted bool
-	}
-	result := db.Raw(`
+	photo, err := database.ScanOne[photoLocation](db.Raw(`
 		SELECT p.collection_id, p.file_id, i.deleted_at IS NOT NULL AS is_item_deleted
 		FROM photos p JOIN items i ON i.id = p.item_id
-		WHERE p.id = ? AND p.deleted_at IS NULL`, publicID).Scan(&photo)
-	if result.Error != nil {
-		return nil, fmt.Errorf("read photo %s: %w", publicID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return nil, apierror.NotFound()
+		WHERE p.id = ? AND p.deleted_at IS NULL`, publicID), apierror.NotFound())
+	if err != nil {
+		return nil, err
 	}
 
 	access, err := collection.GetAccess(db, photo.CollectionID, userID)
