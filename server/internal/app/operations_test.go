@@ -127,3 +127,11 @@ func TestSilentClientsAreDisconnected(t *testing.T) {
 	require.ErrorIs(t, err, io.EOF)
 	assert.Equal(t, 4400, socket.ReceiveCloseCode())
 }
+
+func TestOversizedHeadersAreRefused(t *testing.T) {
+	t.Parallel()
+	client := apitest.Start(t).NewClient()
+	client.Token = strings.Repeat("a", 64<<10)
+
+	assert.Equal(t, http.StatusRequestHeaderFieldsTooLarge, client.Get("/collections").Status)
+}

@@ -24,6 +24,8 @@ import (
 	"stowbook.app/server/internal/worker"
 )
 
+const socketPingInterval = 45 * time.Second
+
 // buildServices constructs the domain services, and registers their jobs in a.Jobs.
 func (a *App) buildServices(ctx context.Context) (*api.Server, error) {
 	outbox, err := a.buildOutbox()
@@ -92,6 +94,7 @@ func (a *App) buildHub(accounts *auth.Service, collections *collection.Store) *r
 	hub := realtime.NewHub(a.broker, realtime.HubSettings{
 		AllowedOrigins:    a.config.AllowedOrigins,
 		MaxSocketsPerUser: a.config.MaxSocketsPerUser,
+		PingInterval:      socketPingInterval,
 		Authenticate: func(ctx context.Context, token string) (uuid.UUID, error) {
 			session, err := accounts.Authenticate(ctx, token)
 			return session.User.ID, err

@@ -8,6 +8,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
@@ -21,6 +22,8 @@ const socketBufferBytes = 1024
 type HubSettings struct {
 	AllowedOrigins    []string
 	MaxSocketsPerUser int
+	// PingInterval also paces the check of each socket's access, in case the event that ended it was lost.
+	PingInterval time.Duration
 	// Authenticate returns the ID of the user whose session token names, or a session_expired error.
 	Authenticate func(ctx context.Context, token string) (uuid.UUID, error)
 	// ListWatchableIDs returns the user's collections, and those of requestedIDs that are public.

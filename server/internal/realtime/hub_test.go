@@ -20,16 +20,20 @@ import (
 	"stowbook.app/server/internal/testsupport"
 )
 
-const smallBufferBytes = 4096
+const (
+	smallBufferBytes  = 4096
+	shortPingInterval = time.Second
+)
 
 // startHub serves a Hub on which every token is valid and every user sees collectionIDs. Its
 // sockets have small send buffers, so a client that does not read stalls its writer.
-func startHub(t *testing.T, collectionIDs []uuid.UUID) (*Broker, string) {
+func startHub(t *testing.T, pingInterval time.Duration, collectionIDs []uuid.UUID) (*Broker, string) {
 	t.Helper()
 	logger := slog.New(slog.DiscardHandler)
 	broker := NewBroker(nil, "test", logger)
 	hub := NewHub(broker, HubSettings{
 		MaxSocketsPerUser: 1,
+		PingInterval:      pingInterval,
 		Authenticate:      func(_ context.Context, token string) (uuid.UUID, error) { return uuid.Parse(token) },
 		ListWatchableIDs: func(context.Context, uuid.UUID, []uuid.UUID) ([]uuid.UUID, error) {
 			return slices.Clone(collectionIDs), nil
@@ -67,7 +71,7 @@ func TestStalledSocketDelaysNeitherPublishersNorOtherSockets(t *testing.T) {
 	for index := range collectionIDs {
 		collectionIDs[index] = uuid.New()
 	}
-	broker, address := startHub(t, collectionIDs)
+	broker, address := startHub(t, time.Hour, collectionIDs)
 	openSocket(t, address) // This client never reads again.
 	reading := openSocket(t, address)
 
@@ -88,7 +92,7 @@ func TestStalledSocketDelaysNeitherPublishersNorOtherSockets(t *testing.T) {
 }
 
 func TestOversizedMessageClosesTheSocket(t *testing.T) {
-	_, address := startHub(t, nil)
+	_, address := startHub(t, time.Hour, nil)
 	connection := openSocket(t, address)
 
 	require.NoError(t, connection.WriteMessage(websocket.TextMessage, make([]byte, maxMessageBytes+1)))
@@ -113,4 +117,32 @@ func TestCollectionWithAUsersIDDoesNotReceiveThatUsersEvents(t *testing.T) {
 	target.add(event{Kind: invitesChanged, Topic: otherUserID})
 
 	assert.Zero(t, target.takePending())
+}
+
+func TestClientThatAnswersPingsStaysConnected(t *testing.T) {
+	collectionID := uuid.New()
+	broker, address := startHub(t, shortPingInterval, []uuid.UUID{collectionID})
+	connection := openSocket(t, address)
+	sendPong, pingCount := connection.PingHandler(), 0
+	connection.SetPingHandler(func(payload string) error {
+		if pingCount++; pingCount > pingsPerReadTimeout {
+			broker.NotifyCollectionChanged(collectionID, 2)
+		}
+		return sendPong(payload)
+	})
+
+	var received contract.CollectionChangedMessage
+	require.NoError(t, connection.ReadJSON(&received))
+
+	assert.Equal(t, collectionID, received.CollectionID)
+}
+
+func TestClientThatIgnoresPingsIsDisconnected(t *testing.T) {
+	_, address := startHub(t, shortPingInterval, nil)
+	connection := openSocket(t, address)
+	connection.SetPingHandler(func(string) error { return nil })
+
+	_, _, err := connection.ReadMessage()
+
+	assert.True(t, websocket.IsCloseError(err, websocket.CloseNormalClosure), err)
 }

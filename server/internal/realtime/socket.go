@@ -17,9 +17,7 @@ const (
 	authenticationTimeout = 10 * time.Second
 	writeTimeout          = 10 * time.Second
 	queryTimeout          = 10 * time.Second
-	// Each ping also checks access again, in case the event that ended it was lost.
-	pingInterval = 45 * time.Second
-	readTimeout  = 2 * pingInterval
+	pingsPerReadTimeout   = 2
 
 	messagesPerSecond = 5
 	messageBurst      = 20
@@ -60,6 +58,7 @@ func (s *socket) serve(ctx context.Context) {
 // zero value.
 func (s *socket) readMessages(ctx context.Context, messages chan<- clientMessage) {
 	defer close(messages)
+	readTimeout := pingsPerReadTimeout * s.hub.settings.PingInterval
 	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(readTimeout)) }
 	s.connection.SetPongHandler(extendDeadline)
 	s.connection.SetReadLimit(maxMessageBytes)
@@ -122,7 +121,7 @@ func (s *socket) awaitAuthentication(ctx context.Context, messages <-chan client
 }
 
 func (s *socket) forwardEvents(ctx context.Context, messages <-chan clientMessage) error {
-	pings := time.NewTicker(pingInterval)
+	pings := time.NewTicker(s.hub.settings.PingInterval)
 	defer pings.Stop()
 	for {
 		var err error

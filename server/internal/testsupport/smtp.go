@@ -37,7 +37,12 @@ type SMTPServer struct {
 // StartSMTPServer starts a server on a loopback port, until the end of the test.
 func StartSMTPServer(t testing.TB) *SMTPServer {
 	t.Helper()
-	listener := ListenOnLoopback(t)
+	return ServeSMTP(t, ListenOnLoopback(t))
+}
+
+// ServeSMTP starts a server on listener, until the end of the test.
+func ServeSMTP(t testing.TB, listener net.Listener) *SMTPServer {
+	t.Helper()
 	store := &SMTPServer{Address: listener.Addr().String(), inboxes: map[string][]Mail{}}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{store: store}, nil }))
 	go func() { _ = server.Serve(listener) }()
