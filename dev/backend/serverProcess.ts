@@ -10,7 +10,7 @@ import { manageProcess } from './childProcess';
 import { LOOPBACK_HOST } from './ports';
 import { waitUntil } from './waitUntil';
 
-export const SERVER_BINARY_PATH = path.join(CACHE_DIRECTORY, 'bin', 'server');
+const SERVER_BINARY_PATH = path.join(CACHE_DIRECTORY, 'bin', 'server');
 
 export interface ServerProcess extends ManagedProcess {
   url: string;

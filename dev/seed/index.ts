@@ -1,6 +1,6 @@
-export type { Account, Login } from './accounts';
+export type { Account } from './accounts';
 export { signIn, signUp, signUpVerified } from './accounts';
-export { type ApiClient, createApiClient, getResponseData } from './apiClient';
+export { getResponseData } from './apiClient';
 export type { SeededCollection } from './seedDrafts';
-export type { SeedCollection, SeedField, SeedItem } from './seedFormat';
+export type { SeedCollection } from './seedFormat';
 export * from './serverActions';
