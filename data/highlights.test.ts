@@ -37,6 +37,14 @@ describe('findSnippet', () => {
     expect(findSnippet(item, fields, ['marianne']).field.label).toBe('Obverse');
   });
 
+  it('cuts a long text between whole code points', () => {
+    const coins = '🪙'.repeat(200);
+    const item = buildItem('Hoard', { description: `${coins} gold ${coins}` });
+    expect(renderSegments(findSnippet(item, fields, ['gold']).segments)).toBe(
+      `…[gold] ${'🪙'.repeat(115)}`,
+    );
+  });
+
   it('starts a long description at a word near the match', () => {
     const item = buildItem('Morlon', {
       description: 'Struck in aluminium bronze, with the bust of Marianne',

@@ -1,3 +1,4 @@
+import { memoizeByValue } from '@data/memoize';
 import type { Field, Item, RowsById } from '@data/model';
 import { listSearchableFields } from '@data/search';
 import { foldText } from '@data/text';
@@ -17,12 +18,14 @@ export interface Snippet {
 const LEADING_CONTEXT_LENGTH = 20;
 const TRAILING_CONTEXT_LENGTH = 120;
 
+const foldCharacter = memoizeByValue(foldText);
+
 /** Returns, for each of `characters`, whether it is part of a match. Folding changes lengths, so offsets are mapped back. */
 function markMatches(
   characters: readonly string[],
   terms: readonly string[],
 ): boolean[] {
-  const foldedCharacters = characters.map(foldText);
+  const foldedCharacters = characters.map(foldCharacter);
   const foldedText = foldedCharacters.join('');
   const isMatchAtOffset = new Array<boolean>(foldedText.length).fill(false);
   terms.forEach(term => {
@@ -39,7 +42,9 @@ function markMatches(
     // A combining accent folds to nothing, and goes with the letter before it.
     const start = folded === '' ? Math.max(0, offset - 1) : offset;
     offset += folded.length;
-    return isMatchAtOffset.slice(start, offset).includes(true);
+    return folded.length > 1
+      ? isMatchAtOffset.slice(start, offset).includes(true)
+      : isMatchAtOffset[start] === true;
   });
 }
 
@@ -69,8 +74,28 @@ export function highlightText(
   return joinSegments(characters, markMatches(characters, terms));
 }
 
+function containsAny(text: string, terms: readonly string[]): boolean {
+  const foldedText = foldText(text);
+  return terms.some(term => foldedText.includes(term));
+}
+
+/** Returns the first word with a match and enough context for an excerpt, with white space collapsed. */
+function cropToFirstMatch(text: string, terms: readonly string[]): string {
+  const words = text.split(/\s+/);
+  const matchIndex = words.findIndex(word => containsAny(word, terms));
+  const start = words.slice(0, matchIndex).join(' ').length;
+  const end = start + 1 + (words[matchIndex]?.length ?? 0);
+  // A code point takes up to two code units.
+  return words
+    .join(' ')
+    .slice(
+      Math.max(0, start - 2 * (LEADING_CONTEXT_LENGTH + 1)),
+      end + 2 * TRAILING_CONTEXT_LENGTH,
+    );
+}
+
 function createExcerpt(text: string, terms: readonly string[]): TextSegment[] {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
+  const characters = Array.from(cropToFirstMatch(text, terms));
   const marks = markMatches(characters, terms);
   const matchIndex = marks.indexOf(true);
   const contextIndex = matchIndex - LEADING_CONTEXT_LENGTH;
@@ -94,6 +119,9 @@ export function findSnippet(
 ): Snippet | undefined {
   const foldedName = foldText(item.name);
   const remainingTerms = terms.filter(term => !foldedName.includes(term));
+  if (remainingTerms.length === 0) {
+    return undefined;
+  }
   const sources = [
     ...listSearchableFields(fields).map(field => ({
       field,
@@ -101,9 +129,7 @@ export function findSnippet(
     })),
     { field: undefined, text: item.description },
   ];
-  const source = sources.find(({ text }) =>
-    remainingTerms.some(term => foldText(text).includes(term)),
-  );
+  const source = sources.find(({ text }) => containsAny(text, remainingTerms));
   return (
     source && {
       field: source.field,

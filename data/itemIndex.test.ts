@@ -39,3 +39,8 @@ it('lists an item whose container is missing at the root', () => {
 it('takes cover photos from descendants', () => {
   expect(listCoverPhotos(content, 'level-1', 4)).toEqual([photo]);
 });
+
+it('takes no more cover photos than the limit', () => {
+  const items = ['a', 'b', 'c'].map(id => buildItem(id, { photos: [photo] }));
+  expect(listCoverPhotos(buildContent({ items }), null, 2)).toHaveLength(2);
+});

@@ -9,6 +9,7 @@ import type {
   RowsById,
 } from '@data/model';
 import { listItems, listShardItems } from '@data/shards';
+import { getNameKey } from '@data/sorting';
 import { foldText } from '@data/text';
 import { compareContainers } from '@data/tree';
 
@@ -33,33 +34,33 @@ function containsAll(foldedText: string, terms: readonly string[]): boolean {
 }
 
 /** A term holds no white space, so it cannot match across the line breaks between the parts. */
-function buildSearchText(
-  item: Item,
-  searchableFields: readonly Field[],
-): string {
-  const parts = searchableFields.map(field => item.values[field.id]);
+function buildSearchText(item: Item, fieldIds: readonly string[]): string {
+  const parts = fieldIds.map(fieldId => item.values[fieldId]);
   parts.push(item.name, item.description);
   return foldText(parts.join('\n'));
 }
 
 function buildShardText(
   shard: ItemShard,
-  searchableFields: readonly Field[],
+  fieldIds: readonly string[],
 ): ShardText {
   const itemTexts = listShardItems(shard).map(item =>
-    buildSearchText(item, searchableFields),
+    buildSearchText(item, fieldIds),
   );
   let offset = 0;
   return {
-    text: itemTexts.join('\n'),
+    // Folded text is already in NFD. On Hermes, `join` stores two bytes per
+    // character, and `normalize` copies ASCII text into one.
+    text: itemTexts.join('\n').normalize('NFD'),
     endOffsets: itemTexts.map(text => (offset += text.length + 1)),
   };
 }
 
 const getSearchTextCache = memoizeByReference((fields: RowsById<Field>) => {
-  const searchableFields = listSearchableFields(fields);
+  // Strings from `Object.keys` are interned, which makes them faster as keys than `field.id`.
+  const fieldIds = Object.keys(fields).filter(id => fields[id]?.searchable);
   return memoizeByReference((shard: ItemShard) =>
-    buildShardText(shard, searchableFields),
+    buildShardText(shard, fieldIds),
   );
 });
 
@@ -87,9 +88,10 @@ function searchShard(
   });
 }
 
-/** Builds the search text of one shard ahead of a query, so that a caller can yield between shards. */
+/** Builds the search text and sort keys of one shard ahead of a query, so that a caller can yield between shards. */
 export function prepareSearch(fields: RowsById<Field>, shard: ItemShard): void {
   getSearchTextCache(fields)(shard);
+  listShardItems(shard).forEach(getNameKey);
 }
 
 /** Returns the items that contain every term of `query` and have all of `tags`, unsorted. */

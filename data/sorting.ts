@@ -21,7 +21,7 @@ interface SortEntry {
   key: FieldValue | undefined;
 }
 
-const getNameKey = memoizeByReference((item: Item): string =>
+export const getNameKey = memoizeByReference((item: Item): string =>
   createSortKey(item.name),
 );
 
@@ -84,7 +84,8 @@ export function sortItems(
 
 /**
  * Returns a function with the result of `sortItems`, for a list that is sorted
- * again and again. After an edit or a narrower search it reuses its last order.
+ * again and again. It reuses its last order after an edit, and for any subset of
+ * the items that it last sorted, such as the results of a longer query.
  */
 export function createItemSorter(
   sort: ItemSort,
@@ -92,7 +93,7 @@ export function createItemSorter(
 ): (items: readonly Item[]) => readonly Item[] {
   const readKey = getKeyReader(sort.key, fields);
   const compareEntries = createComparator(sort);
-  let lastResult: readonly Item[] = [];
+  let knownOrder: readonly Item[] = [];
 
   function insertItem(sortedItems: Item[], item: Item): void {
     const entry = { item, key: readKey(item) };
@@ -111,13 +112,16 @@ export function createItemSorter(
 
   return items => {
     const newItems = new Set(items);
-    const knownItems = lastResult.filter(item => newItems.delete(item));
+    const knownItems = knownOrder.filter(item => newItems.delete(item));
+    if (newItems.size === 0) {
+      return knownItems;
+    }
     if (newItems.size > MAXIMUM_INSERTION_COUNT) {
-      lastResult = sortItems(items, sort, fields);
+      knownOrder = sortItems(items, sort, fields);
     } else {
       newItems.forEach(item => insertItem(knownItems, item));
-      lastResult = knownItems;
+      knownOrder = knownItems;
     }
-    return lastResult;
+    return knownOrder;
   };
 }

@@ -1,6 +1,6 @@
 import { memoizeByReference } from '@data/memoize';
-import type { CollectionContent, Item } from '@data/model';
-import { listItems } from '@data/shards';
+import type { CollectionContent, Item, ItemShard } from '@data/model';
+import { listItems, listShardItems } from '@data/shards';
 import { compareKeys } from '@data/text';
 
 export interface TagCount {
@@ -18,26 +18,47 @@ export function normalizeTags(texts: readonly string[]): string[] {
   return Array.from(new Set(texts.map(normalizeTag).filter(Boolean)));
 }
 
+type CountsByTag = Map<string, number>;
+
+function addCount(counts: CountsByTag, tag: string, count: number): void {
+  counts.set(tag, (counts.get(tag) ?? 0) + count);
+}
+
+const getCountsByTag = memoizeByReference((items: readonly Item[]) => {
+  const counts: CountsByTag = new Map();
+  const countTag = (tag: string): void => addCount(counts, tag, 1);
+  items.forEach(item => item.tags.forEach(countTag));
+  return counts;
+});
+
+function sortByUse(counts: CountsByTag): readonly TagCount[] {
+  return Array.from(counts, ([tag, itemCount]) => ({ tag, itemCount })).sort(
+    (left, right) =>
+      right.itemCount - left.itemCount || compareKeys(left.tag, right.tag),
+  );
+}
+
 /** Returns the tags of `items`, most used first. */
-export const countTags = memoizeByReference(
-  (items: readonly Item[]): readonly TagCount[] => {
-    const counts = new Map<string, number>();
-    const countTag = (tag: string): void => {
-      counts.set(tag, (counts.get(tag) ?? 0) + 1);
-    };
-    items.forEach(item => item.tags.forEach(countTag));
-    return Array.from(counts, ([tag, itemCount]) => ({ tag, itemCount })).sort(
-      (left, right) =>
-        right.itemCount - left.itemCount || compareKeys(left.tag, right.tag),
-    );
-  },
+export const countTags = memoizeByReference((items: readonly Item[]) =>
+  sortByUse(getCountsByTag(items)),
 );
+
+/** Adds up the counts of each shard, so that an edit recounts only its own. */
+const countShardTags = memoizeByReference((shards: readonly ItemShard[]) => {
+  const counts: CountsByTag = new Map();
+  shards.forEach(shard =>
+    getCountsByTag(listShardItems(shard)).forEach((count, tag) =>
+      addCount(counts, tag, count),
+    ),
+  );
+  return sortByUse(counts);
+});
 
 /** Returns the collection's tags, most used first. */
 export function listTags(
   content: Pick<CollectionContent, 'itemShards'>,
 ): readonly TagCount[] {
-  return countTags(listItems(content));
+  return countShardTags(content.itemShards);
 }
 
 export function listTaggedItems(

@@ -39,13 +39,20 @@ const groupByParent = memoizeByReference(
     const childrenByParent = new Map<string | null, Container[]>();
     Object.values(containers).forEach(container => {
       const parentId = resolveContainerId(containers, container.parentId);
-      const siblings = childrenByParent.get(parentId) ?? [];
-      siblings.push(container);
-      childrenByParent.set(parentId, siblings);
+      const siblings = childrenByParent.get(parentId);
+      if (siblings) {
+        siblings.push(container);
+      } else {
+        childrenByParent.set(parentId, [container]);
+      }
     });
-    childrenByParent.forEach(siblings => siblings.sort(compareContainers));
     return childrenByParent;
   },
+);
+
+const sortSiblings = memoizeByReference(
+  (siblings: readonly Container[]): readonly Container[] =>
+    siblings.slice().sort(compareContainers),
 );
 
 /** Returns the children of `parentId` in display order. */
@@ -53,7 +60,22 @@ export function listChildren(
   containers: Containers,
   parentId: string | null,
 ): readonly Container[] {
-  return groupByParent(containers).get(parentId) ?? NO_CONTAINERS;
+  return sortSiblings(groupByParent(containers).get(parentId) ?? NO_CONTAINERS);
+}
+
+/** Returns `rootId` and the IDs of its descendants, each before its own children and otherwise unsorted. */
+export function listSubtreeIds(
+  containers: Containers,
+  rootId: string | null,
+): (string | null)[] {
+  const childrenByParent = groupByParent(containers);
+  const ids = [rootId];
+  for (let index = 0; index < ids.length; index++) {
+    childrenByParent
+      .get(ids[index] ?? null)
+      ?.forEach(child => ids.push(child.id));
+  }
+  return ids;
 }
 
 /** Returns the containers from the top level down to `containerId`, inclusive. */
