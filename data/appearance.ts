@@ -48,11 +48,6 @@ export const DEFAULT_COLOR: CollectionColor = 'blue';
 export const DEFAULT_ICON: CollectionIcon = 'archive';
 
 /** Returns the default for a `name` that a later release added. */
-export function resolveColor(name: string): CollectionColor {
-  return COLLECTION_COLORS.find(color => color === name) ?? DEFAULT_COLOR;
-}
-
-/** Returns the default for a `name` that a later release added. */
 export function resolveIcon(name: string): CollectionIcon {
   return COLLECTION_ICONS.find(icon => icon === name) ?? DEFAULT_ICON;
 }

@@ -45,9 +45,8 @@ export function formatQuantity(
   return `${formatCount(count, locale)} ${count === 1 ? singular : plural}`;
 }
 
-export const getDecimalSeparator = memoizeByValue(
-  (locale: string): '.' | ',' =>
-    formatNumber(1.5, 1, false, locale).includes(',') ? ',' : '.',
+const getDecimalSeparator = memoizeByValue((locale: string): '.' | ',' =>
+  formatNumber(1.5, 1, false, locale).includes(',') ? ',' : '.',
 );
 
 /** Returns `value` in full, as the initial text of an input that `parseNumber` reads. */

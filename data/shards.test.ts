@@ -6,6 +6,7 @@ import {
   removeFieldValues,
   updateShards,
 } from '@data/shards';
+import { runAtOnce } from '@data/tasks';
 import { buildItem } from '@dev/testing/rows';
 
 it('derives the stored shard index from the end of the ID', () => {
@@ -31,6 +32,6 @@ it("removes a deleted field's values and keeps the others", () => {
   const shards = createShards([
     buildItem('coin', { values: { year: 1992, grade: 'Fine' } }),
   ]);
-  const itemShards = removeFieldValues(shards, ['year']);
+  const itemShards = runAtOnce(removeFieldValues(shards, ['year']));
   expect(getItem({ itemShards }, 'coin').values).toEqual({ grade: 'Fine' });
 });

@@ -5,10 +5,11 @@ import type {
   Item,
   ItemShard,
 } from '@data/model';
+import { forEachInSteps, type Task } from '@data/tasks';
 
-export const INITIAL_SHARD_COUNT = 256;
+const SHARD_COUNT = 256;
 
-export const EMPTY_SHARD: ItemShard = Object.freeze({});
+const EMPTY_SHARD: ItemShard = {};
 
 type HasShards = Pick<CollectionContent, 'itemShards'>;
 
@@ -17,15 +18,49 @@ export function getShardIndex(itemId: string, shardCount: number): number {
   return Math.abs(parseInt(itemId.slice(-6), 16) || 0) % shardCount;
 }
 
+/** A mutable view of immutable shards. It copies a shard once, at its first change. */
+export class ShardWriter {
+  private readonly original: readonly ItemShard[];
+  private copies: ItemShard[] | undefined;
+
+  constructor(shards: readonly ItemShard[]) {
+    this.original = shards;
+  }
+
+  getItem(itemId: string): Item | undefined {
+    return getItem({ itemShards: this.copies ?? this.original }, itemId);
+  }
+
+  setItem(item: Item): void {
+    this.getWritableShard(item.id)[item.id] = item;
+  }
+
+  deleteItem(itemId: string): void {
+    if (this.getItem(itemId)) {
+      delete this.getWritableShard(itemId)[itemId];
+    }
+  }
+
+  /** Unchanged shards, and an unchanged list, keep their identity. The writer must not be used afterwards. */
+  finish(): readonly ItemShard[] {
+    return this.copies ?? this.original;
+  }
+
+  private getWritableShard(itemId: string): Record<string, Item> {
+    const index = getShardIndex(itemId, this.original.length);
+    this.copies ??= this.original.slice();
+    if (this.copies[index] === this.original[index]) {
+      this.copies[index] = { ...this.original[index] };
+    }
+    return this.copies[index] as Record<string, Item>;
+  }
+}
+
 export function createShards(
   items: readonly Item[] = [],
-  shardCount: number = INITIAL_SHARD_COUNT,
 ): readonly ItemShard[] {
-  return updateShards(
-    new Array<ItemShard>(shardCount).fill(EMPTY_SHARD),
-    items,
-    [],
-  );
+  const emptyShards = new Array<ItemShard>(SHARD_COUNT).fill(EMPTY_SHARD);
+  return updateShards(emptyShards, items, []);
 }
 
 export function createEmptyContent(collection: Collection): CollectionContent {
@@ -38,31 +73,10 @@ export function updateShards(
   items: readonly Item[],
   deletedIds: readonly string[],
 ): readonly ItemShard[] {
-  if (items.length === 0 && deletedIds.length === 0) {
-    return shards;
-  }
-  const copies = new Map<number, Record<string, Item>>();
-  const getCopy = (itemId: string): Record<string, Item> => {
-    const index = getShardIndex(itemId, shards.length);
-    let copy = copies.get(index);
-    if (!copy) {
-      copy = { ...shards[index] };
-      copies.set(index, copy);
-    }
-    return copy;
-  };
-  items.forEach(item => {
-    getCopy(item.id)[item.id] = item;
-  });
-  deletedIds.forEach(itemId => {
-    delete getCopy(itemId)[itemId];
-  });
-  const updatedShards = shards.slice();
-  copies.forEach((copy, index) => {
-    // Immer does not descend into a frozen object.
-    updatedShards[index] = Object.freeze(copy);
-  });
-  return updatedShards;
+  const writer = new ShardWriter(shards);
+  items.forEach(item => writer.setItem(item));
+  deletedIds.forEach(itemId => writer.deleteItem(itemId));
+  return writer.finish();
 }
 
 export function getItem(
@@ -104,19 +118,20 @@ export function countItems({ itemShards }: HasShards): number {
 }
 
 /** Returns `shards` without the values of deleted fields. */
-export function removeFieldValues(
+export function* removeFieldValues(
   shards: readonly ItemShard[],
   fieldIds: readonly string[],
-): readonly ItemShard[] {
+): Task<readonly ItemShard[]> {
   if (fieldIds.length === 0) {
     return shards;
   }
-  const updatedItems = concatenateShards(shards)
-    .filter(item => fieldIds.some(fieldId => fieldId in item.values))
-    .map(item => {
+  const writer = new ShardWriter(shards);
+  yield* forEachInSteps(concatenateShards(shards), item => {
+    if (fieldIds.some(fieldId => fieldId in item.values)) {
       const values = { ...item.values };
       fieldIds.forEach(fieldId => delete values[fieldId]);
-      return { ...item, values };
-    });
-  return updateShards(shards, updatedItems, []);
+      writer.setItem({ ...item, values });
+    }
+  });
+  return writer.finish();
 }

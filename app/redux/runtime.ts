@@ -9,6 +9,7 @@ import { QueueWriter } from '@app/features/sync/queue/QueueWriter';
 import { reportFailure } from '@app/features/sync/reportFailure';
 import type { Services } from '@app/services/types';
 import { StorageEngine } from '@app/storage/StorageEngine';
+import { runInSlices, type RunTask } from '@data/tasks';
 
 import { createPersistence } from './persistence';
 import { createStore } from './store';
@@ -24,19 +25,37 @@ export interface AppRuntime extends SyncContext {
   stop(): Promise<void>;
 }
 
-export function createAppRuntime(services: Services): AppRuntime {
+/** `runTask` decides when long work yields to the UI. */
+export function createAppRuntime(
+  services: Services,
+  runTask: RunTask = runInSlices,
+): AppRuntime {
   const credentials: Credentials = { token: null };
   const client = createApiClient(services.transport, credentials, () => {
     void session.expireSession();
   });
-  const engine = new StorageEngine(services.keyValueStorage, error =>
-    reportFailure(services.crashReporter, 'storage', error),
+  const engine = new StorageEngine(
+    services.keyValueStorage,
+    error => reportFailure(services.crashReporter, 'storage', error),
+    runTask,
   );
   const store = createStore(engine, { client });
   const persistence = createPersistence(store, engine);
-  const queueWriter = new QueueWriter(store, persistence, services.clock);
+  const queueWriter = new QueueWriter({
+    clock: services.clock,
+    persistence,
+    runTask,
+    store,
+  });
 
-  const context = { client, persistence, queueWriter, services, store };
+  const context = {
+    client,
+    persistence,
+    queueWriter,
+    runTask,
+    services,
+    store,
+  };
   const syncLoop = new SyncLoop(context);
   const photoQueue = new PhotoQueueManager({
     ...context,

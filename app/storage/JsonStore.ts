@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@app/services/types';
+import { runInSlices, type RunTask, type Task } from '@data/tasks';
 
 import { createMutex } from './mutex';
 import { StorageError } from './StorageError';
@@ -8,21 +9,34 @@ const MAX_VALUE_LENGTH = 500_000;
 const MAX_BATCH_KEY_COUNT = 900;
 const MAX_BATCH_LENGTH = 4_000_000;
 /** Bounds the time that one read spends in `JSON.parse`. */
-const MAX_READ_KEY_COUNT = 32;
+const MAX_READ_KEY_COUNT = 16;
+/** Converts the length of serialized text to the rows that a task reports. */
+const TYPICAL_ROW_LENGTH = 1000;
 /** No JSON text starts with this prefix. The segment count follows it. */
 const SEGMENTED_PREFIX = 'segments:';
 
 export type Entry = readonly [key: string, value: unknown];
 
 /** Serialized entries that fit one atomic write. */
-export interface Batch {
+interface Batch {
   values: Record<string, string>;
   entryCount: number;
-  isLast: boolean;
+}
+
+interface WriteListeners {
+  /** Runs before the first batch of a write that needs several, and so is not atomic. */
+  onSplit?: () => Promise<void>;
+  /** Receives the stored fraction of the entries after each batch. */
+  onProgress?: (fraction: number) => void;
 }
 
 function getSegmentKeys(key: string, segmentCount: number): string[] {
   return Array.from({ length: segmentCount }, (_, index) => `${key}#${index}`);
+}
+
+/** Returns the key of the value that a stored key, which may be a segment's, belongs to. */
+export function getValueKey(storedKey: string): string {
+  return storedKey.replace(/#\d+$/, '');
 }
 
 /** Never splits a surrogate pair, whose halves have no UTF-8 encoding. */
@@ -51,12 +65,14 @@ function sliceKeys(keys: readonly string[], size: number): string[][] {
  */
 export class JsonStore {
   private readonly storage: KeyValueStorage;
+  private readonly runTask: RunTask;
   private readonly runExclusive = createMutex();
   /** The highest segment count seen for each key, so that `remove` finds all segments. */
   private readonly segmentCounts = new Map<string, number>();
 
-  constructor(storage: KeyValueStorage) {
+  constructor(storage: KeyValueStorage, runTask: RunTask = runInSlices) {
     this.storage = storage;
+    this.runTask = runTask;
   }
 
   /** Returns the values in the order of `keys`, with `undefined` for a missing key. */
@@ -76,38 +92,22 @@ export class JsonStore {
     return values;
   }
 
-  /** Serializes lazily, so only one batch is in memory. Keeps the order of `entries`. */
-  *createBatches(entries: readonly Entry[]): Generator<Batch> {
-    let batch: Batch = { values: {}, entryCount: 0, isLast: false };
-    let keyCount = 0;
-    let length = 0;
-    for (const [key, value] of entries) {
-      if (keyCount >= MAX_BATCH_KEY_COUNT || length >= MAX_BATCH_LENGTH) {
-        yield batch;
-        batch = { values: {}, entryCount: 0, isLast: false };
-        keyCount = 0;
-        length = 0;
+  /** Stores `entries` in order, with one batch in memory at a time. Atomic only when they fit one batch. */
+  async write(
+    entries: readonly Entry[],
+    { onSplit, onProgress }: WriteListeners = {},
+  ): Promise<void> {
+    let storedCount = 0;
+    while (storedCount < entries.length) {
+      const { values, entryCount } = await this.runTask(
+        this.createBatch(entries.slice(storedCount)),
+      );
+      if (storedCount === 0 && entryCount < entries.length) {
+        await onSplit?.();
       }
-      const text = JSON.stringify(value);
-      const values = this.splitIntoSegments(key, text);
-      Object.assign(batch.values, values);
-      batch.entryCount += 1;
-      keyCount += Object.keys(values).length;
-      length += text.length;
-    }
-    if (batch.entryCount > 0) {
-      yield { ...batch, isLast: true };
-    }
-  }
-
-  writeBatch({ values }: Batch): Promise<void> {
-    return this.runOperation('setMany', () => this.storage.setMany(values));
-  }
-
-  /** Atomic only when `entries` fit one batch. */
-  async write(entries: readonly Entry[]): Promise<void> {
-    for (const batch of this.createBatches(entries)) {
-      await this.writeBatch(batch);
+      await this.runOperation('setMany', () => this.storage.setMany(values));
+      storedCount += entryCount;
+      onProgress?.(storedCount / entries.length);
     }
   }
 
@@ -140,6 +140,26 @@ export class JsonStore {
     } catch (cause) {
       throw new StorageError(`${name} failed`, cause);
     }
+  }
+
+  /** Serializes as many of the first `entries` as fit one batch. */
+  private *createBatch(entries: readonly Entry[]): Task<Batch> {
+    const batch: Batch = { values: {}, entryCount: 0 };
+    let keyCount = 0;
+    let length = 0;
+    for (const [key, value] of entries) {
+      if (keyCount >= MAX_BATCH_KEY_COUNT || length >= MAX_BATCH_LENGTH) {
+        break;
+      }
+      const text = JSON.stringify(value);
+      const values = this.splitIntoSegments(key, text);
+      Object.assign(batch.values, values);
+      batch.entryCount += 1;
+      keyCount += Object.keys(values).length;
+      length += text.length;
+      yield text.length / TYPICAL_ROW_LENGTH;
+    }
+    return batch;
   }
 
   private splitIntoSegments(key: string, text: string): Record<string, string> {

@@ -4,6 +4,7 @@ import type { EditQueue, QueueChunk } from '@app/features/sync/types';
 import { EMPTY_QUEUE } from '@app/features/sync/types';
 
 import type { Entry, JsonStore } from './JsonStore';
+import { getValueKey } from './JsonStore';
 import {
   FORMAT_VERSION,
   getQueueChunkPrefix,
@@ -68,8 +69,9 @@ export class QueueStorage {
         : await this.readChunks(parseStored(manifestSchema, storedManifest));
 
     // A chunk that an interrupted write left behind is removed by the next write.
+    const listedKeys = new Set(queue.chunks.map(({ id }) => this.getKey(id)));
     for (const key of await this.store.listKeys(this.chunkPrefix)) {
-      if (!queue.chunks.some(({ id }) => key.startsWith(this.getKey(id)))) {
+      if (!listedKeys.has(getValueKey(key))) {
         this.storedChunks.set(key.slice(this.chunkPrefix.length), undefined);
       }
     }
@@ -93,12 +95,9 @@ export class QueueStorage {
     }
 
     changedChunks.forEach(chunk => this.storedChunks.set(chunk.id, undefined));
-    let storedCount = 0;
-    for (const batch of this.store.createBatches(entries)) {
-      await this.store.writeBatch(batch);
-      storedCount += batch.entryCount;
-      this.onProgress?.(storedCount / entries.length);
-    }
+    await this.store.write(entries, {
+      onProgress: fraction => this.onProgress?.(fraction),
+    });
     changedChunks.forEach(chunk => this.storedChunks.set(chunk.id, chunk));
     this.storedManifestText = manifestText;
 

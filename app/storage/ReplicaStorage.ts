@@ -96,19 +96,11 @@ export class ReplicaStorage {
   }
 
   /** A stored cursor always describes the stored rows, wherever the app is killed. */
-  private async writeWithHeader(
-    rows: Entry[],
-    header: ReplicaHeader,
-  ): Promise<void> {
-    const entries: Entry[] = [...rows, [this.headerKey, header]];
-    let hasStoredCursor = true;
-    for (const batch of this.store.createBatches(entries)) {
-      if (hasStoredCursor && !batch.isLast) {
-        await this.store.write([[this.headerKey, { ...header, cursor: null }]]);
-        hasStoredCursor = false;
-      }
-      await this.store.writeBatch(batch);
-    }
+  private writeWithHeader(rows: Entry[], header: ReplicaHeader): Promise<void> {
+    return this.store.write([...rows, [this.headerKey, header]], {
+      onSplit: () =>
+        this.store.write([[this.headerKey, { ...header, cursor: null }]]),
+    });
   }
 
   private getRowKeys(shardCount: number): string[] {

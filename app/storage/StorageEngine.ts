@@ -3,6 +3,7 @@ import type { Storage } from 'redux-persist';
 import type { User } from '@app/api/types';
 import type { UserData } from '@app/redux/userData';
 import type { KeyValueStorage } from '@app/services/types';
+import type { RunTask } from '@data/tasks';
 
 import { JsonStore } from './JsonStore';
 import { SESSION_KEY } from './keys';
@@ -20,8 +21,12 @@ export class StorageEngine implements Storage {
   private readonly onReadError: (error: unknown) => void;
   private userStorage: UserStorage | undefined;
 
-  constructor(storage: KeyValueStorage, onReadError: (error: unknown) => void) {
-    this.store = new JsonStore(storage);
+  constructor(
+    storage: KeyValueStorage,
+    onReadError: (error: unknown) => void,
+    runTask?: RunTask,
+  ) {
+    this.store = new JsonStore(storage, runTask);
     this.onReadError = onReadError;
   }
 

@@ -7,32 +7,24 @@ import type {
   Item,
   RowsById,
 } from '@data/model';
-import { getItem, updateShards } from '@data/shards';
+import { ShardWriter } from '@data/shards';
+import { forEachInSteps, type Task } from '@data/tasks';
 import { listChildren } from '@data/tree';
 
 /** The IDs of the rows that were put into each container, by container ID. */
-type Arrivals = Map<string | null, Set<string>>;
+type Arrivals = Map<string | null, string[]>;
 
 function recordArrival(
   arrivals: Arrivals,
   containerId: string | null,
   rowId: string,
 ): void {
-  arrivals.set(
-    containerId,
-    (arrivals.get(containerId) ?? new Set<string>()).add(rowId),
-  );
-}
-
-function mergeIds(
-  originalRows: readonly { id: string }[],
-  arrivedIds: Set<string> | undefined,
-): string[] {
-  return Array.from(
-    new Set(
-      originalRows.map(row => row.id).concat(Array.from(arrivedIds ?? [])),
-    ),
-  );
+  const rowIds = arrivals.get(containerId);
+  if (rowIds) {
+    rowIds.push(rowId);
+  } else {
+    arrivals.set(containerId, [rowId]);
+  }
 }
 
 /**
@@ -44,8 +36,8 @@ export class ContentWriter {
   fields: RowsById<Field>;
   private readonly original: CollectionContent;
   private containerCopy: Record<string, Container> | undefined;
-  /** `undefined` marks a deleted item. */
-  private readonly changedItems = new Map<string, Item | undefined>();
+  private readonly shardWriter: ShardWriter;
+  private itemCountChange = 0;
   private readonly arrivedContainers: Arrivals = new Map();
   private readonly arrivedItems: Arrivals = new Map();
 
@@ -53,6 +45,7 @@ export class ContentWriter {
     this.original = content;
     this.collection = content.collection;
     this.fields = content.fields;
+    this.shardWriter = new ShardWriter(content.itemShards);
   }
 
   /** Changes in place, so do not pass it to a function that caches by reference. */
@@ -72,38 +65,32 @@ export class ContentWriter {
   }
 
   getItem(itemId: string): Item | undefined {
-    return this.changedItems.has(itemId)
-      ? this.changedItems.get(itemId)
-      : getItem(this.original, itemId);
+    return this.shardWriter.getItem(itemId);
   }
 
   setItem(item: Item): void {
-    this.changedItems.set(item.id, item);
-    recordArrival(this.arrivedItems, item.containerId, item.id);
+    const oldItem = this.getItem(item.id);
+    this.shardWriter.setItem(item);
+    this.itemCountChange += oldItem ? 0 : 1;
+    if (item.containerId !== oldItem?.containerId) {
+      recordArrival(this.arrivedItems, item.containerId, item.id);
+    }
   }
 
-  deleteItem(itemId: string): void {
-    this.changedItems.set(itemId, undefined);
+  deleteItem(item: Item): void {
+    this.shardWriter.deleteItem(item.id);
+    this.itemCountChange -= 1;
   }
 
   listChildContainers(parentId: string): Container[] {
-    return mergeIds(
-      listChildren(this.original.containers, parentId),
-      this.arrivedContainers.get(parentId),
-    )
+    const ids = listChildren(this.original.containers, parentId)
+      .map(container => container.id)
+      .concat(this.arrivedContainers.get(parentId) ?? []);
+    return Array.from(new Set(ids))
       .map(id => this.getContainers()[id])
       .filter(
         (container): container is Container => container?.parentId === parentId,
       );
-  }
-
-  listChildItems(containerId: string): Item[] {
-    return mergeIds(
-      listContainerItems(this.original, containerId),
-      this.arrivedItems.get(containerId),
-    )
-      .map(id => this.getItem(id))
-      .filter((item): item is Item => item?.containerId === containerId);
   }
 
   /** Returns `container` and its descendants, each before its own children. */
@@ -116,29 +103,30 @@ export class ContentWriter {
     return Array.from(subtree);
   }
 
-  /** Returns the changed content. The writer must not be used afterwards. */
-  finish(): CollectionContent {
-    const items: Item[] = [];
-    const deletedIds: string[] = [];
-    let itemCount = this.collection.itemCount;
-    this.changedItems.forEach((item, itemId) => {
-      const existed = getItem(this.original, itemId) !== undefined;
-      if (item) {
-        items.push(item);
-        itemCount += existed ? 0 : 1;
-      } else if (existed) {
-        deletedIds.push(itemId);
-        itemCount -= 1;
+  /** Calls `removeItem` for each item in the container. It must move or delete the item. */
+  *emptyContainer(containerId: string, removeItem: (item: Item) => void): Task {
+    const candidateIds = listContainerItems(this.original, containerId)
+      .map(item => item.id)
+      .concat(this.arrivedItems.get(containerId) ?? []);
+    yield* forEachInSteps(candidateIds, itemId => {
+      const item = this.getItem(itemId);
+      if (item?.containerId === containerId) {
+        removeItem(item);
       }
     });
+  }
+
+  /** Returns the changed content. The writer must not be used afterwards. */
+  finish(): CollectionContent {
+    const itemCount = this.collection.itemCount + this.itemCountChange;
     return {
       collection:
-        itemCount === this.collection.itemCount
+        this.itemCountChange === 0
           ? this.collection
           : { ...this.collection, itemCount },
       containers: this.getContainers(),
       fields: this.fields,
-      itemShards: updateShards(this.original.itemShards, items, deletedIds),
+      itemShards: this.shardWriter.finish(),
     };
   }
 }

@@ -108,6 +108,15 @@ it('keeps an item that left a container earlier in the same batch', () => {
   expect(listItems(result).map(item => item.id)).toEqual(['coin']);
 });
 
+it('counts once an item that returned to a container before its deletion', () => {
+  const result = applyEdits(content, [
+    ...draftUpdate('item', 'coin', { containerId: null }),
+    ...draftUpdate('item', 'coin', { containerId: 'level-2' }),
+    ...draftContainerDelete('level-1', 'recursive'),
+  ]);
+  expect(result.collection.itemCount).toBe(0);
+});
+
 it('makes a new field searchable and grouped', () => {
   const result = applyEdits(
     content,

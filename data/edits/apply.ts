@@ -11,9 +11,11 @@ import {
   parseValueKey,
 } from '@data/edits/changes';
 import { ContentWriter } from '@data/edits/ContentWriter';
+import { forEachRowEdit } from '@data/edits/rowEdits';
 import type { Changes, EditDraft } from '@data/edits/types';
 import type { CollectionContent, Container, Item, Photo } from '@data/model';
 import { stepCount } from '@data/numbers';
+import { runAtOnce, type Task } from '@data/tasks';
 import { compareKeys } from '@data/text';
 import { isWithin, resolveContainerId } from '@data/tree';
 
@@ -49,28 +51,8 @@ function applyItemEdit(
   } else if (operation === 'increment') {
     writer.setItem(changeItem(item, resolveIncrements(item, changes)));
   } else if (operation === 'delete') {
-    writer.deleteItem(entityId);
+    writer.deleteItem(item);
   }
-}
-
-function deleteRecursively(writer: ContentWriter, container: Container): void {
-  writer.listSubtree(container).forEach(({ id }) => {
-    writer.listChildItems(id).forEach(item => writer.deleteItem(item.id));
-    writer.deleteContainer(id);
-  });
-}
-
-function deleteAndMoveContents(
-  writer: ContentWriter,
-  { id, parentId }: Container,
-): void {
-  writer
-    .listChildItems(id)
-    .forEach(item => writer.setItem({ ...item, containerId: parentId }));
-  writer
-    .listChildContainers(id)
-    .forEach(child => writer.setContainer({ ...child, parentId }));
-  writer.deleteContainer(id);
 }
 
 /** Puts a new container at the root when its parent does not exist, so that no later edit can close a cycle through it. */
@@ -116,10 +98,8 @@ function applyContainerEdit(
     }
   } else if (operation === 'update') {
     updateContainer(writer, container, changes);
-  } else if (operation === 'delete' && changes.deleteMode === 'recursive') {
-    deleteRecursively(writer, container);
   } else if (operation === 'delete') {
-    deleteAndMoveContents(writer, container);
+    writer.deleteContainer(entityId);
   }
 }
 
@@ -155,7 +135,8 @@ function applyPhotoEdit(
   }
 }
 
-export function applyEdit(writer: ContentWriter, draft: EditDraft): void {
+/** Applies an edit from `forEachRowEdit`. */
+export function applyRowEdit(writer: ContentWriter, draft: EditDraft): void {
   switch (draft.entityType) {
     case 'item':
       return applyItemEdit(writer, draft);
@@ -175,14 +156,21 @@ export function applyEdit(writer: ContentWriter, draft: EditDraft): void {
 }
 
 /** Applies `drafts` in order, and skips one whose row is missing or whose move forms a cycle. Unchanged rows keep their identity. */
-export function applyEdits(
+export function* applyEditsInSteps(
   content: CollectionContent,
   drafts: readonly EditDraft[],
-): CollectionContent {
+): Task<CollectionContent> {
   if (drafts.length === 0) {
     return content;
   }
   const writer = new ContentWriter(content);
-  drafts.forEach(draft => applyEdit(writer, draft));
+  yield* forEachRowEdit(writer, drafts, edit => applyRowEdit(writer, edit));
   return writer.finish();
+}
+
+export function applyEdits(
+  content: CollectionContent,
+  drafts: readonly EditDraft[],
+): CollectionContent {
+  return runAtOnce(applyEditsInSteps(content, drafts));
 }

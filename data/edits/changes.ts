@@ -69,12 +69,13 @@ export function changeProperties<Row extends object>(
 
 export function changeItem(item: Item, changes: Changes): Item {
   const changedItem = { ...item };
-  const values: Record<string, FieldValue> = { ...item.values };
+  let values: Record<string, FieldValue> | undefined;
   Object.keys(changes).forEach(key => {
     const value = changes[key] ?? null;
     const fieldId = parseValueKey(key);
     const tag = parseTagKey(key);
     if (fieldId !== undefined) {
+      values ??= { ...item.values };
       if (value === null || value === '') {
         delete values[fieldId];
       } else {

@@ -9,8 +9,9 @@ import {
   draftItemDelete,
   draftUpdate,
 } from '@data/edits/drafts';
-import { createUndoDrafts, invertEdits } from '@data/edits/inverse';
+import { createUndoDrafts } from '@data/edits/inverse';
 import { getItem, listItems } from '@data/shards';
+import { runAtOnce } from '@data/tasks';
 import {
   buildContainerChain,
   buildContent,
@@ -33,7 +34,9 @@ function applyAndUndo(drafts, laterDrafts = []) {
   const changedContent = applyEdits(content, [...drafts, ...laterDrafts]);
   return applyEdits(
     changedContent,
-    createUndoDrafts(changedContent, invertEdits(content, drafts)),
+    runAtOnce(
+      createUndoDrafts(changedContent, { contentBefore: content, drafts }),
+    ),
   );
 }
 
@@ -87,4 +90,15 @@ it('keeps an item that was put into an undone container', () => {
     draftUpdate('item', 'coin', { containerId: 'box' }),
   );
   expect(getItem(result, 'coin').containerId).toBeNull();
+});
+
+it('restores a container before its contents', () => {
+  const drafts = draftContainerDelete('level-3', 'recursive');
+  const undoDrafts = runAtOnce(
+    createUndoDrafts(applyEdits(content, drafts), {
+      contentBefore: content,
+      drafts,
+    }),
+  );
+  expect(undoDrafts.map(draft => draft.entityId)).toEqual(['level-3', 'medal']);
 });

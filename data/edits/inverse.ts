@@ -1,12 +1,14 @@
 /** Undo: the edits that reverse an action. Field, photo and collection edits other than a field's creation have none. */
-import { applyEdit, resolveIncrements } from '@data/edits/apply';
+import { applyRowEdit, resolveIncrements } from '@data/edits/apply';
 import { isSameValue, readItemKey, readProperty } from '@data/edits/changes';
 import { ContentWriter } from '@data/edits/ContentWriter';
+import { forEachRowEdit } from '@data/edits/rowEdits';
 import type { Changes, ChangeValue, EditDraft } from '@data/edits/types';
-import type { CollectionContent, Container, Item } from '@data/model';
+import type { CollectionContent } from '@data/model';
 import { addExactly } from '@data/numbers';
+import type { Task } from '@data/tasks';
 
-export interface InverseEdit {
+interface InverseEdit {
   draft: EditDraft;
   /** For an `update`: the values that the action set. A key whose value differs by now is not undone. */
   expected?: Changes;
@@ -37,149 +39,117 @@ function getRowReader(
   return row && (key => readProperty(row, key));
 }
 
-function createRestore(
-  entityType: 'item' | 'container',
-  row: Item | Container,
-): InverseEdit {
-  return {
-    draft: {
-      entityType,
-      entityId: row.id,
-      operation: 'restore',
-      changes: {},
-      snapshot: row,
-    },
-  };
-}
-
-function createMoveBack(
-  entityType: 'item' | 'container',
-  entityId: string,
-  container: Container,
-): InverseEdit {
-  const key = entityType === 'item' ? 'containerId' : 'parentId';
-  return {
-    draft: {
-      entityType,
-      entityId,
-      operation: 'update',
-      changes: { [key]: container.id },
-    },
-    expected: { [key]: container.parentId },
-  };
-}
-
-/** Each row gets a `restore` of its own, with its snapshot, so that Undo shows it while offline. */
-function invertContainerDelete(
-  writer: ContentWriter,
-  container: Container,
-  changes: Changes,
-): InverseEdit[] {
-  if (changes.deleteMode === 'recursive') {
-    const subtree = writer.listSubtree(container);
-    const items = subtree.flatMap(({ id }) => writer.listChildItems(id));
-    return subtree
-      .map(row => createRestore('container', row))
-      .concat(items.map(row => createRestore('item', row)));
+/** Returns the edit that removes a row which `draft` adds. */
+function invertAddition({
+  entityType,
+  entityId,
+  operation,
+}: EditDraft): InverseEdit | undefined {
+  if (operation !== 'create' && operation !== 'restore') {
+    return undefined;
   }
-  return [createRestore('container', container)].concat(
-    writer
-      .listChildContainers(container.id)
-      .map(({ id }) => createMoveBack('container', id, container)),
-    writer
-      .listChildItems(container.id)
-      .map(({ id }) => createMoveBack('item', id, container)),
-  );
+  // `move_contents` keeps whatever was put into the container since.
+  const changes: Changes =
+    entityType === 'container' ? { deleteMode: 'move_contents' } : {};
+  return { draft: { entityType, entityId, operation: 'delete', changes } };
 }
 
-function invertEdit(writer: ContentWriter, draft: EditDraft): InverseEdit[] {
+function invertRowEdit(
+  writer: ContentWriter,
+  draft: EditDraft,
+): InverseEdit | undefined {
   const { entityType, entityId, operation, changes } = draft;
   if (entityType === 'collection' || entityType === 'photo') {
-    return [];
+    return undefined;
   }
   const readKey = getRowReader(writer, draft);
   if (!readKey) {
-    // `move_contents` keeps whatever was put into the container since.
-    const deleteChanges: Changes =
-      entityType === 'container' ? { deleteMode: 'move_contents' } : {};
-    const addsRow = operation === 'create' || operation === 'restore';
-    return addsRow
-      ? [
-          {
-            draft: {
-              entityType,
-              entityId,
-              operation: 'delete',
-              changes: deleteChanges,
-            },
-          },
-        ]
-      : [];
+    return invertAddition(draft);
   }
   if (operation === 'update') {
-    return [
-      {
-        draft: { ...draft, changes: mapChanges(changes, readKey) },
-        expected: changes,
-      },
-    ];
+    return {
+      draft: { ...draft, changes: mapChanges(changes, readKey) },
+      expected: changes,
+    };
   }
   const item = writer.getItem(entityId);
-  const container = writer.getContainers()[entityId];
   if (operation === 'increment' && item) {
     const counts = resolveIncrements(item, changes);
     const deltas = mapChanges(changes, key =>
       addExactly(Number(readKey(key)), -Number(counts[key])),
     );
-    return [{ draft: { ...draft, changes: deltas } }];
+    return { draft: { ...draft, changes: deltas } };
   }
-  if (operation === 'delete' && item) {
-    return [createRestore('item', item)];
-  }
-  return operation === 'delete' && container
-    ? invertContainerDelete(writer, container, changes)
-    : [];
+  // With its snapshot, Undo shows a restored row while offline.
+  const snapshot = item ?? writer.getContainers()[entityId];
+  return operation === 'delete' && snapshot
+    ? {
+        draft: {
+          entityType,
+          entityId,
+          operation: 'restore',
+          changes: {},
+          snapshot,
+        },
+      }
+    : undefined;
 }
 
 /** Returns the edits that reverse `drafts`, in the order to queue them. `content` is the state before `drafts`. */
-export function invertEdits(
+function* invertEdits(
   content: CollectionContent,
   drafts: readonly EditDraft[],
-): InverseEdit[] {
+): Task<InverseEdit[]> {
   const writer = new ContentWriter(content);
-  const inverseGroups = drafts.map(draft => {
-    const inverseEdits = invertEdit(writer, draft);
-    applyEdit(writer, draft);
-    return inverseEdits;
+  const inverseEdits: InverseEdit[] = [];
+  yield* forEachRowEdit(writer, drafts, rowEdit => {
+    const inverseEdit = invertRowEdit(writer, rowEdit);
+    if (inverseEdit) {
+      inverseEdits.push(inverseEdit);
+    }
+    applyRowEdit(writer, rowEdit);
   });
-  return inverseGroups.reverse().flat();
+  return inverseEdits.reverse();
 }
 
-/** Returns the drafts that Undo queues on the current `content`, without the values that changed since the action. */
-export function createUndoDrafts(
+/** Returns `undefined` when every value of the edit has changed since the action. */
+function omitChangedValues(
+  writer: ContentWriter,
+  { draft, expected }: InverseEdit,
+): EditDraft | undefined {
+  if (!expected) {
+    return draft;
+  }
+  const readKey = getRowReader(writer, draft);
+  const unchangedEntries = Object.entries(draft.changes).filter(
+    ([key]) =>
+      readKey !== undefined && isSameValue(readKey(key), expected[key] ?? null),
+  );
+  return unchangedEntries.length > 0
+    ? { ...draft, changes: Object.fromEntries(unchangedEntries) }
+    : undefined;
+}
+
+/** Returns the drafts that reverse `action` in the current `content`, without the values that changed since. */
+export function* createUndoDrafts(
   content: CollectionContent,
-  inverseEdits: readonly InverseEdit[],
-): EditDraft[] {
+  action: { contentBefore: CollectionContent; drafts: readonly EditDraft[] },
+): Task<EditDraft[]> {
+  const inverseEdits = yield* invertEdits(action.contentBefore, action.drafts);
+  if (inverseEdits.every(({ expected }) => !expected)) {
+    return inverseEdits.map(({ draft }) => draft);
+  }
   const writer = new ContentWriter(content);
+  const applyToWriter = (edit: EditDraft): void => applyRowEdit(writer, edit);
   const drafts: EditDraft[] = [];
-  const addDraft = (draft: EditDraft): void => {
-    applyEdit(writer, draft);
-    drafts.push(draft);
-  };
-  inverseEdits.forEach(({ draft, expected }) => {
-    if (!expected) {
-      addDraft(draft);
-      return;
+  for (const inverseEdit of inverseEdits) {
+    const draft = omitChangedValues(writer, inverseEdit);
+    if (draft) {
+      drafts.push(draft);
+      yield* forEachRowEdit(writer, [draft], applyToWriter);
+    } else {
+      yield 1;
     }
-    const readKey = getRowReader(writer, draft);
-    const unchangedEntries = Object.entries(draft.changes).filter(
-      ([key]) =>
-        readKey !== undefined &&
-        isSameValue(readKey(key), expected[key] ?? null),
-    );
-    if (unchangedEntries.length > 0) {
-      addDraft({ ...draft, changes: Object.fromEntries(unchangedEntries) });
-    }
-  });
+  }
   return drafts;
 }

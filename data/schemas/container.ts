@@ -6,7 +6,7 @@ import {
   createRequiredTextSchema,
 } from '@data/schemas/text';
 
-export const MAXIMUM_SERIES_LENGTH = 500;
+const MAXIMUM_SERIES_LENGTH = 500;
 
 /** Leaves room for a space and a number of five digits. */
 const SERIES_NAME_LENGTH = LIMITS.containerNameLength - 6;

@@ -6,6 +6,7 @@ import type { RootState } from '@app/redux/rootReducer';
 import type { AppRuntime } from '@app/redux/runtime';
 import { createAppRuntime } from '@app/redux/runtime';
 import type { KeyValueStorage, Services } from '@app/services/types';
+import { runAtOnce, type RunTask } from '@data/tasks';
 import { createFakeServices } from '@dev/fakes';
 import { createFakeNetwork } from '@dev/fakes/network';
 import { createNetworkError } from '@dev/fakes/transport';
@@ -23,7 +24,7 @@ export type Task = { fail(): void } & (
       request: DeviceRequest;
       respond(response: ServerResponse): void;
     }
-  | { kind: 'response'; complete(): void }
+  | { kind: 'response' | 'yield'; complete(): void }
 );
 
 /** What a kill destroys. A killed process keeps its own, which the scheduler never serves again. */
@@ -56,6 +57,16 @@ function createScheduledStorage(
     getAllKeys: () => scheduleCall('read', () => storage.getAllKeys()),
     setMany: entries => scheduleCall('write', () => storage.setMany(entries)),
     removeMany: keys => scheduleCall('write', () => storage.removeMany(keys)),
+  };
+}
+
+/** Yields before every task, however small, so that other events interleave wherever a large one would let them. */
+function createScheduledRunner(tasks: Task[]): RunTask {
+  return async task => {
+    await new Promise<void>(resolve =>
+      tasks.push({ kind: 'yield', complete: resolve, fail: resolve }),
+    );
+    return runAtOnce(task);
   };
 }
 
@@ -99,7 +110,7 @@ function scheduleRequest(
   });
 }
 
-/** The app's real runtime, on services whose every storage call, request and timer waits for the scheduler. */
+/** The app's real runtime, on services whose every storage call, request, timer and yield waits for the scheduler. */
 export class SimulatedDevice {
   clockErrorMs = 0;
   isOnline = true;
@@ -181,7 +192,7 @@ export class SimulatedDevice {
         },
       },
     };
-    const runtime = createAppRuntime(services);
+    const runtime = createAppRuntime(services, createScheduledRunner(tasks));
     this.process = { runtime, tasks, timers, setOnline: network.setOnline };
     void runtime.start();
   }

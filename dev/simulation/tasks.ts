@@ -64,6 +64,10 @@ export async function endTask(
     await endRequest(device, task, environment);
     return;
   }
+  if (task.kind === 'yield') {
+    task.complete();
+    return;
+  }
   const { ledger, faults } = environment;
   const isStorage = task.kind === 'storage';
   const name = isStorage ? task.name : 'response';

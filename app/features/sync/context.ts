@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Persistence } from '@app/redux/persistence';
 import type { AppStore } from '@app/redux/store';
 import type { Services } from '@app/services/types';
+import type { RunTask } from '@data/tasks';
 
 import type { QueueWriter } from './queue/QueueWriter';
 
@@ -16,6 +17,7 @@ export interface SyncContext {
   client: AxiosInstance;
   persistence: Persistence;
   queueWriter: QueueWriter;
+  runTask: RunTask;
   services: SyncServices;
   store: AppStore;
 }

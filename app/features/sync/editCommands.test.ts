@@ -1,5 +1,6 @@
 import { undoLatestAction } from '@app/features/sync/editCommands';
 import { StorageError } from '@app/storage/StorageError';
+import { yieldToEventLoop } from '@data/checkpoint';
 import { draftItemDelete } from '@data/edits/drafts';
 import { getItem } from '@data/shards';
 import {
@@ -10,6 +11,7 @@ import {
   TAKE_PORTION,
   TestDevice,
 } from '@dev/testing/sync';
+
 describe('a save whose write fails', () => {
   async function failSave(): Promise<{ device: TestDevice; error: unknown }> {
     const device = await TestDevice.start();
@@ -99,14 +101,14 @@ describe('a large batch', () => {
       onProgress: fraction => fractions.push(fraction),
     });
 
-    expect(fractions.length).toBeGreaterThan(5);
+    expect(fractions[0]).toBeLessThan(0.1);
     expect(fractions).toEqual([...fractions].sort());
     expect(fractions.pop()).toBe(1);
   });
 
   test('lets a timer run before it is queued', async () => {
-    const countInTimer = new Promise(resolve =>
-      setTimeout(() => resolve(device.listQueuedEdits().length), 0),
+    const countInTimer = yieldToEventLoop().then(
+      () => device.listQueuedEdits().length,
     );
 
     await device.save(drafts);
@@ -168,6 +170,34 @@ describe('undo', () => {
     ]);
 
     expect(device.getItem(PEAS_ID)?.values).toEqual({ count: 5 });
+  });
+
+  describe('of a large action', () => {
+    async function saveLargeAction(): Promise<TestDevice> {
+      const device = await TestDevice.start();
+      await device.setOnline(false);
+      await device.save(draftNewItems(1000), { undoMessage: 'Imported' });
+      return device;
+    }
+
+    test('shows a notice while it yields', async () => {
+      const device = await saveLargeAction();
+      const noticesInTimer = yieldToEventLoop().then(
+        () => device.state.notices,
+      );
+
+      await undoLatestAction(device.runtime);
+
+      expect(await noticesInTimer).toMatchObject([{ text: 'Undoing…' }]);
+    });
+
+    test('removes that notice at its end', async () => {
+      const device = await saveLargeAction();
+
+      await undoLatestAction(device.runtime);
+
+      expect(device.state.notices).toEqual([]);
+    });
   });
 
   test('stays available when its write fails', async () => {

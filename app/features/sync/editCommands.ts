@@ -1,6 +1,6 @@
 /** What a user can do to the edit queue. */
 import type { AppRuntime } from '@app/redux/runtime';
-import { createUndoDrafts, invertEdits } from '@data/edits/inverse';
+import { createUndoDrafts } from '@data/edits/inverse';
 import type { EditDraft } from '@data/edits/types';
 
 import type { ProgressListener } from './queue/QueueWriter';
@@ -8,7 +8,12 @@ import { selectEditedContent } from './selectors';
 import { noticesDismissed, noticeShown } from './state/notices';
 import { undoableActionChanged } from './state/undo';
 
-type Runtime = Pick<AppRuntime, 'queueWriter' | 'store' | 'syncLoop'>;
+type Runtime = Pick<
+  AppRuntime,
+  'queueWriter' | 'runTask' | 'store' | 'syncLoop'
+>;
+
+const UNDO_PROGRESS_NOTICE = { text: 'Undoing…' };
 
 export interface SaveOptions {
   /** Shows this text with an Undo button. */
@@ -53,12 +58,24 @@ export async function undoLatestAction(runtime: Runtime): Promise<void> {
   }
   store.dispatch(undoableActionChanged(null));
   store.dispatch(noticesDismissed({ action: 'undo' }));
-  const inverseEdits = invertEdits(action.contentBefore, action.drafts);
+  // Only an Undo that runs in time slices reports progress.
+  let isProgressShown = false;
+  function showProgress(): void {
+    if (!isProgressShown) {
+      isProgressShown = true;
+      store.dispatch(noticeShown(UNDO_PROGRESS_NOTICE));
+    }
+  }
   try {
-    const drafts = createUndoDrafts(content, inverseEdits);
+    const drafts = await runtime.runTask(
+      createUndoDrafts(content, action),
+      showProgress,
+    );
     await saveEdits(runtime, action.collectionId, drafts);
   } catch (error) {
     store.dispatch(undoableActionChanged(action));
     throw error;
+  } finally {
+    store.dispatch(noticesDismissed(UNDO_PROGRESS_NOTICE));
   }
 }

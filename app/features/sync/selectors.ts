@@ -7,6 +7,7 @@ import { countQueuedPhotos } from '@app/features/photos/slice';
 import type { RootState } from '@app/redux/rootReducer';
 import { memoizeByReference } from '@data/memoize';
 import type { Collection, CollectionContent } from '@data/model';
+import { runAtOnce } from '@data/tasks';
 import { compareKeys, createSortKey } from '@data/text';
 
 import { countEdits } from './queue/chunks';
@@ -30,11 +31,13 @@ export function selectEditedContent(
   { editQueue, replicas }: SyncedState,
   collectionId: string,
 ): CollectionContent | undefined {
-  const overlay = computeOverlay(
-    collectionId,
-    replicas[collectionId],
-    editQueue,
-    getCachedOverlay(collectionId),
+  const overlay = runAtOnce(
+    computeOverlay(
+      collectionId,
+      replicas[collectionId],
+      editQueue,
+      getCachedOverlay(collectionId),
+    ),
   );
   cacheOverlay(collectionId, overlay);
   return overlay?.content;

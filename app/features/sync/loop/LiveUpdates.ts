@@ -1,4 +1,5 @@
 import type { Credentials } from '@app/api/client';
+import { parseJson } from '@app/api/parseJson';
 import { serverApi } from '@app/api/serverApi';
 import type { Schemas } from '@app/api/types';
 import type { Socket, Unsubscribe } from '@app/services/types';
@@ -8,14 +9,6 @@ import { RetryTimer } from './RetryTimer';
 import type { SyncLoop } from './SyncLoop';
 
 const MAX_WATCHED_COUNT = 20;
-
-function parseMessage(text: string): Schemas['ServerMessage'] | undefined {
-  try {
-    return JSON.parse(text) as Schemas['ServerMessage'];
-  } catch {
-    return undefined;
-  }
-}
 
 /** Keeps a WebSocket open in the foreground, and turns its notifications into pulls. */
 export class LiveUpdates {
@@ -93,7 +86,9 @@ export class LiveUpdates {
       },
       onMessage: text => {
         if (socket === this.socket) {
-          this.handleMessage(parseMessage(text));
+          this.handleMessage(
+            parseJson(text) as Schemas['ServerMessage'] | undefined,
+          );
         }
       },
       onClose: () => {

@@ -8,7 +8,8 @@ import type {
   Item,
   RowsById,
 } from '@data/model';
-import { removeFieldValues, updateShards } from '@data/shards';
+import { removeFieldValues, ShardWriter } from '@data/shards';
+import { forEachInSteps, type Task } from '@data/tasks';
 
 type Page = Schemas['Changes'];
 type Tombstone = Schemas['Tombstone'];
@@ -71,53 +72,50 @@ function updateRows<Row extends { id: string }>(
   return result;
 }
 
-/** Collects the pages of one pull, so that each shard is copied once. */
+/** Collects the pages of one pull on top of `base`, which it leaves unchanged. */
 export class ChangeSet {
+  /** The number of live items in the pages so far. */
+  itemCount = 0;
+
+  private readonly base: CollectionContent;
   private readonly containers: Page['containers'][] = [];
   private readonly fields: Page['fields'][] = [];
-  private readonly items = new Map<string, Item>();
-  private readonly deletedItemIds = new Set<string>();
+  private readonly shardWriter: ShardWriter;
 
-  get itemCount(): number {
-    return this.items.size;
+  constructor(base: CollectionContent) {
+    this.base = base;
+    this.shardWriter = new ShardWriter(base.itemShards);
   }
 
-  addPage(page: Page): void {
+  *addPage(page: Page): Task {
     this.containers.push(page.containers);
     this.fields.push(page.fields);
-    for (const row of page.items) {
+    yield* forEachInSteps(page.items, row => {
       if (isTombstone(row)) {
-        this.items.delete(row.id);
-        this.deletedItemIds.add(row.id);
+        this.shardWriter.deleteItem(row.id);
       } else {
-        this.items.set(row.id, toItem(row));
-        this.deletedItemIds.delete(row.id);
+        this.shardWriter.setItem(toItem(row));
+        this.itemCount += 1;
       }
-    }
+    });
   }
 
-  /** Returns `content` itself when nothing has changed. */
-  applyTo(
-    content: CollectionContent,
-    collection: Collection,
-  ): CollectionContent {
+  /** Returns the base content itself when nothing has changed. */
+  *finish(collection: Collection): Task<CollectionContent> {
+    const { base } = this;
     const changedFields = this.fields.flat();
-    const itemShards = updateShards(
-      content.itemShards,
-      [...this.items.values()],
-      [...this.deletedItemIds],
+    const itemShards = yield* removeFieldValues(
+      this.shardWriter.finish(),
+      changedFields.filter(isTombstone).map(field => field.id),
     );
-    const result = {
-      collection: shallowEqual(collection, content.collection)
-        ? content.collection
+    const content = {
+      collection: shallowEqual(collection, base.collection)
+        ? base.collection
         : collection,
-      containers: updateRows(content.containers, this.containers.flat()),
-      fields: updateRows(content.fields, changedFields),
-      itemShards: removeFieldValues(
-        itemShards,
-        changedFields.filter(isTombstone).map(field => field.id),
-      ),
+      containers: updateRows(base.containers, this.containers.flat()),
+      fields: updateRows(base.fields, changedFields),
+      itemShards,
     };
-    return shallowEqual(result, content) ? content : result;
+    return shallowEqual(content, base) ? base : content;
   }
 }

@@ -3,6 +3,7 @@ import {
   selectCollections,
   selectLoadState,
 } from '@app/features/sync/selectors';
+import { yieldToEventLoop } from '@data/checkpoint';
 import {
   draftFieldDelete,
   draftItemCreate,
@@ -13,6 +14,7 @@ import { countItems, getItem } from '@data/shards';
 import {
   COLLECTION_ID,
   COUNT_FIELD_ID,
+  draftNewItems,
   FREEZER,
   PEAS_ID,
   SOUP_ID,
@@ -93,6 +95,18 @@ describe('a pull', () => {
       progress: { loadedCount: 1, totalCount: 2 },
     });
     expect(device.content && countItems(device.content)).toBe(2);
+  });
+
+  test('lets a timer run before it shows many rows', async () => {
+    const device = await TestDevice.start();
+    device.server.applyDrafts(draftNewItems(1000));
+    const countInTimer = yieldToEventLoop().then(
+      () => device.content?.collection.itemCount,
+    );
+
+    await device.sync();
+
+    expect(await countInTimer).toBe(2);
   });
 
   test('has no effect when a later page fails', async () => {

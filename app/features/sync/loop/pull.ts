@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { hasErrorCode } from '@app/api/errors';
 import type { Schemas } from '@app/api/types';
+import { createBlankCollection } from '@data/defaults';
 import { createEmptyContent } from '@data/shards';
 
 import type { PassContext } from '../context';
@@ -47,7 +48,9 @@ async function fetchReplica(
   base: Replica | undefined,
   wasMember: boolean,
 ): Promise<PullResult | 'lost'> {
-  const changeSet = new ChangeSet();
+  const changeSet = new ChangeSet(
+    base?.content ?? createEmptyContent(createBlankCollection(collectionId)),
+  );
   let cursor = base?.cursor ?? 0;
   let isMember = wasMember;
   // Rows up to this version were read as a non-member, before this pull or in its first page.
@@ -68,12 +71,11 @@ async function fetchReplica(
     }
     isMember = collection.role !== null;
     publicVersion ??= isMember ? undefined : page.collection.version;
-    changeSet.addPage(page);
+    await context.runTask(changeSet.addPage(page));
     cursor = page.version;
 
     if (!page.hasMore) {
-      const baseContent = base?.content ?? createEmptyContent(collection);
-      const content = changeSet.applyTo(baseContent, collection);
+      const content = await context.runTask(changeSet.finish(collection));
       const { epoch, serverTime } = page;
       const replica =
         base && content === base.content && cursor === base.cursor
@@ -88,6 +90,24 @@ async function fetchReplica(
       });
     }
   }
+}
+
+/** Resolves to `false`, and changes nothing, when the user left or deleted the collection during the pull. */
+function replaceReplica(
+  { queueWriter, store }: PassContext,
+  previous: Replica | undefined,
+  replica: Replica,
+): Promise<boolean> {
+  const { id } = replica.content.collection;
+  return queueWriter.runExclusive(async () => {
+    if (store.getState().replicas[id] !== previous) {
+      return false;
+    }
+    if (replica !== previous) {
+      await queueWriter.dispatchInSlices(id, replicaPulled(replica));
+    }
+    return true;
+  });
 }
 
 /** Call it only when every edit of the collection that was sent has a result. */
@@ -122,13 +142,9 @@ export async function pullCollection(
     await handleLostAccess(context, collectionId);
     return;
   }
-  if (store.getState().replicas[collectionId] !== previous) {
-    // The user left or deleted the collection during the pull.
-    return;
-  }
   const { replica, clockAction } = result;
-  if (replica !== previous) {
-    store.dispatch(replicaPulled(replica));
+  if (!(await replaceReplica(context, previous, replica))) {
+    return;
   }
   await persistence.flushReplica(collectionId);
   await queueWriter.commit(

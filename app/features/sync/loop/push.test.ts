@@ -184,6 +184,19 @@ describe('a new collection', () => {
     ]);
   });
 
+  test('counts its items once between its listing and its first pull', async () => {
+    const device = await createOffline();
+    const { transport } = device.services;
+    transport.stubRoute('POST /collections', {
+      body: { id: COLLECTION_ID, version: 1 },
+    });
+    transport.stubRoute(device.server.changesRoute, { status: 502 });
+
+    await device.setOnline(true);
+
+    expect(device.content?.collection.itemCount).toBe(1);
+  });
+
   test('is not pulled while its creation fails', async () => {
     const device = await createOffline();
     device.services.transport.stubRoute(

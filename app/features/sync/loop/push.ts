@@ -130,10 +130,10 @@ async function pushEdits(
   );
   const clockAction = await checkServerClock(context, response);
   const state = context.store.getState();
-  await context.queueWriter.commit(
+  await context.queueWriter.commitInSlices(collectionId, [
     clockAction,
     ...createResultActions(state, collectionId, edits, response.results),
-  );
+  ]);
 }
 
 /** Resolves once every edit of the collection has a stored result. */

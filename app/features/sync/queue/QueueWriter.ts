@@ -7,24 +7,28 @@ import { createMutex } from '@app/storage/mutex';
 import type { EditDraft } from '@data/edits/types';
 import { generateId } from '@data/ids';
 import type { CollectionContent } from '@data/model';
+import { forEachInSteps, type RunTask, type Task } from '@data/tasks';
 
 import { selectEditedContent } from '../selectors';
-import { chunksReplaced } from '../state/editQueue';
-import type { PendingEdit, QueueChunk } from '../types';
+import { chunksReplaced, editQueueReducer } from '../state/editQueue';
+import { replicasReducer } from '../state/replicas';
+import type { PendingEdit } from '../types';
 import { appendEdits } from './chunks';
 import { computeOverlay } from './overlay';
 import { cacheOverlay, getCachedOverlay } from './overlayCache';
 import { getNextTimestamp } from './timestamps';
 
-/** The drafts that are prepared between two yields to the UI. */
-const SLICE_LENGTH = 1000;
-/** The share of a save's progress that precedes the write. */
-const PREPARATION_SHARE = 0.5;
+/** The shares of a save's progress. The write has the rest. */
+const CREATION_SHARE = 0.25;
+const OVERLAY_SHARE = 0.25;
 
 export type ProgressListener = (fraction: number) => void;
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
+interface Dependencies {
+  clock: Clock;
+  persistence: Persistence;
+  runTask: RunTask;
+  store: AppStore;
 }
 
 /**
@@ -34,21 +38,31 @@ function yieldToEventLoop(): Promise<void> {
 export class QueueWriter {
   readonly runExclusive = createMutex();
 
-  private readonly store: AppStore;
-  private readonly persistence: Persistence;
-  private readonly clock: Clock;
+  private readonly dependencies: Dependencies;
 
-  constructor(store: AppStore, persistence: Persistence, clock: Clock) {
-    this.store = store;
-    this.persistence = persistence;
-    this.clock = clock;
+  constructor(dependencies: Dependencies) {
+    this.dependencies = dependencies;
   }
 
   /** Dispatches `actions` and resolves once the queue is stored. A failed write keeps them in memory. */
   commit(...actions: UnknownAction[]): Promise<void> {
+    const { persistence, store } = this.dependencies;
     return this.runExclusive(() => {
-      actions.forEach(action => this.store.dispatch(action));
-      return this.persistence.flushQueue();
+      actions.forEach(action => store.dispatch(action));
+      return persistence.flushQueue();
+    });
+  }
+
+  /** Like `commit`, for `actions` that can change much of what the collection shows. */
+  commitInSlices(
+    collectionId: string,
+    actions: readonly UnknownAction[],
+  ): Promise<void> {
+    return this.runExclusive(async () => {
+      for (const action of actions) {
+        await this.dispatchInSlices(collectionId, action);
+      }
+      await this.dependencies.persistence.flushQueue();
     });
   }
 
@@ -61,55 +75,80 @@ export class QueueWriter {
     drafts: readonly EditDraft[],
     onProgress?: ProgressListener,
   ): Promise<CollectionContent | undefined> {
+    const { persistence, runTask, store } = this.dependencies;
+    const getShare = (rowCount: number): number =>
+      Math.min(rowCount / drafts.length, 1);
+
     return this.runExclusive(async () => {
-      const state = this.store.getState();
+      const state = store.getState();
       const contentBefore = selectEditedContent(state, collectionId);
-      const chunks = await this.prepareChunks(collectionId, drafts, onProgress);
-      this.store.dispatch(chunksReplaced(chunks));
+      const edits = await runTask(
+        this.createEdits(collectionId, drafts),
+        rowCount => onProgress?.(getShare(rowCount) * CREATION_SHARE),
+      );
+      const { chunks } = state.editQueue;
+      await this.dispatchInSlices(
+        collectionId,
+        chunksReplaced(appendEdits(chunks, collectionId, edits)),
+        rowCount =>
+          onProgress?.(CREATION_SHARE + getShare(rowCount) * OVERLAY_SHARE),
+      );
+      const preparedShare = CREATION_SHARE + OVERLAY_SHARE;
       try {
-        await this.persistence.flushQueue(fraction =>
-          onProgress?.(PREPARATION_SHARE + fraction * (1 - PREPARATION_SHARE)),
+        await persistence.flushQueue(fraction =>
+          onProgress?.(preparedShare + fraction * (1 - preparedShare)),
         );
       } catch (error) {
-        this.store.dispatch(chunksReplaced(state.editQueue.chunks));
+        await this.dispatchInSlices(collectionId, chunksReplaced(chunks));
         throw error;
       }
       return contentBefore;
     });
   }
 
-  /** Also computes the resulting overlay slice by slice, so that the dispatch has no work left. */
-  private async prepareChunks(
+  /**
+   * Computes the overlay that results from `action` in time slices, so that
+   * selectors find it cached after the dispatch. Call it inside `runExclusive`.
+   */
+  async dispatchInSlices(
+    collectionId: string,
+    action: UnknownAction,
+    onProgress?: (rowCount: number) => void,
+  ): Promise<void> {
+    const { runTask, store } = this.dependencies;
+    const { editQueue, replicas } = store.getState();
+    const overlay = await runTask(
+      computeOverlay(
+        collectionId,
+        replicasReducer(replicas, action)[collectionId],
+        editQueueReducer(editQueue, action),
+        getCachedOverlay(collectionId),
+      ),
+      onProgress,
+    );
+    cacheOverlay(collectionId, overlay);
+    store.dispatch(action);
+  }
+
+  private *createEdits(
     collectionId: string,
     drafts: readonly EditDraft[],
-    onProgress?: ProgressListener,
-  ): Promise<readonly QueueChunk[]> {
-    const { editQueue, replicas } = this.store.getState();
+  ): Task<PendingEdit[]> {
+    const { clock, store } = this.dependencies;
+    const { editQueue, replicas } = store.getState();
     const replica = replicas[collectionId];
-    const timestamp = getNextTimestamp(editQueue, replica, this.clock.now());
+    const timestamp = getNextTimestamp(editQueue, replica, clock.now());
     const batchId = drafts.length > 1 ? generateId() : undefined;
-    let { chunks } = editQueue;
-    let overlay = getCachedOverlay(collectionId);
-
-    for (let start = 0; start < drafts.length; start += SLICE_LENGTH) {
-      if (start > 0) {
-        onProgress?.((start / drafts.length) * PREPARATION_SHARE);
-        await yieldToEventLoop();
-      }
-      const edits = drafts
-        .slice(start, start + SLICE_LENGTH)
-        .map((draft): PendingEdit => ({
-          id: generateId(),
-          batchId,
-          timestamp,
-          draft,
-          status: 'pending',
-        }));
-      chunks = appendEdits(chunks, collectionId, edits);
-      const queue = { ...editQueue, chunks };
-      overlay = computeOverlay(collectionId, replica, queue, overlay);
-    }
-    cacheOverlay(collectionId, overlay);
-    return chunks;
+    const edits: PendingEdit[] = [];
+    yield* forEachInSteps(drafts, draft =>
+      edits.push({
+        id: generateId(),
+        batchId,
+        timestamp,
+        draft,
+        status: 'pending',
+      }),
+    );
+    return edits;
   }
 }

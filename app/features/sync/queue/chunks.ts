@@ -1,28 +1,18 @@
+import { memoizeByReference } from '@data/memoize';
+
 import type { PendingEdit, QueueChunk, QueuedEdit } from '../types';
 
 /** A save rewrites the chunk that it joins, so this bounds the bytes written per save. */
 const MAX_APPENDED_CHUNK_LENGTH = 32;
 const MAX_CHUNK_LENGTH = 250;
 
-export interface EditCounts {
-  pendingCount: number;
-  appliedCount: number;
-  rejectedCount: number;
-}
-
-const countsByChunk = new WeakMap<QueueChunk, EditCounts>();
-
-export function countEdits(chunk: QueueChunk): EditCounts {
-  let counts = countsByChunk.get(chunk);
-  if (!counts) {
-    counts = { pendingCount: 0, appliedCount: 0, rejectedCount: 0 };
-    for (const { status } of chunk.edits) {
-      counts[`${status}Count`] += 1;
-    }
-    countsByChunk.set(chunk, counts);
+export const countEdits = memoizeByReference((chunk: QueueChunk) => {
+  const counts = { pendingCount: 0, appliedCount: 0, rejectedCount: 0 };
+  for (const { status } of chunk.edits) {
+    counts[`${status}Count`] += 1;
   }
   return counts;
-}
+});
 
 /**
  * Adds `edits` to the collection's last chunk if all of them fit, and otherwise

@@ -45,7 +45,7 @@ test('shows a queued edit and leaves the replica unchanged', async () => {
 test('applies only the new edit when 10,000 are waiting', async () => {
   const device = await startOffline();
   await device.save(draftNewItems(10_000));
-  const applyEdits = jest.spyOn(apply, 'applyEdits');
+  const applyEdits = jest.spyOn(apply, 'applyEditsInSteps');
 
   await device.save(TAKE_PORTION);
 

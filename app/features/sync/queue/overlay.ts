@@ -1,9 +1,10 @@
 /** The content that screens show: the replica with the queue applied on top. */
 import { createBlankCollection } from '@data/defaults';
-import { applyEdits } from '@data/edits/apply';
+import { applyEditsInSteps } from '@data/edits/apply';
 import type { EditDraft } from '@data/edits/types';
-import type { CollectionContent, RowsById } from '@data/model';
+import type { CollectionContent, ItemShard, RowsById } from '@data/model';
 import { createEmptyContent } from '@data/shards';
+import type { Task } from '@data/tasks';
 
 import type { EditQueue, QueueChunk, Replica } from '../types';
 import { isCollectionCreation } from './chunks';
@@ -41,17 +42,21 @@ function listDrafts(
   return drafts;
 }
 
-/** Returns the drafts that `chunks` add to `previous`, or `undefined` when they also drop some. */
+/**
+ * Returns the drafts that `chunks` add to `previous`, or `undefined` when they
+ * also drop some. Drafts are only ever added at the end of the queue.
+ */
 function findAppendedDrafts(
   previous: Overlay,
   chunks: readonly QueueChunk[],
 ): EditDraft[] | undefined {
-  let index = 0;
-  while (index < chunks.length && chunks[index] === previous.chunks[index]) {
-    index += 1;
-  }
-  const oldDrafts = listDrafts(previous.chunks.slice(index), previous.cursor);
-  const newDrafts = listDrafts(chunks.slice(index), previous.cursor);
+  const isChanged = (_: QueueChunk, index: number): boolean =>
+    chunks[index] !== previous.chunks[index];
+  const oldDrafts = listDrafts(
+    previous.chunks.filter(isChanged),
+    previous.cursor,
+  );
+  const newDrafts = listDrafts(chunks.filter(isChanged), previous.cursor);
   const isPrefix = oldDrafts.every(
     (draft, draftIndex) => draft === newDrafts[draftIndex],
   );
@@ -81,24 +86,27 @@ function reuseEqualRows<Row>(
   return isUnchanged ? previousRows : result;
 }
 
-function replayDrafts(
+function* replayDrafts(
   base: CollectionContent,
   drafts: readonly EditDraft[],
   previous: CollectionContent | undefined,
-): CollectionContent {
-  const content = applyEdits(base, drafts);
+): Task<CollectionContent> {
+  const content = yield* applyEditsInSteps(base, drafts);
   if (!previous || content === base) {
     return content;
+  }
+  const itemShards: ItemShard[] = content.itemShards.slice();
+  for (const [index, shard] of content.itemShards.entries()) {
+    if (shard !== base.itemShards[index]) {
+      itemShards[index] = reuseEqualRows(shard, previous.itemShards[index]);
+      yield Object.keys(shard).length;
+    }
   }
   return {
     collection: content.collection,
     containers: reuseEqualRows(content.containers, previous.containers),
     fields: reuseEqualRows(content.fields, previous.fields),
-    itemShards: content.itemShards.map((shard, index) =>
-      shard === base.itemShards[index]
-        ? shard
-        : reuseEqualRows(shard, previous.itemShards[index]),
-    ),
+    itemShards,
   };
 }
 
@@ -107,12 +115,14 @@ function replayDrafts(
  * collection. When the queue has only grown since `previous`, only the new
  * edits are applied. Rows that did not change keep their identity.
  */
-export function computeOverlay(
+export function* computeOverlay(
   collectionId: string,
-  replica: Replica | undefined,
+  listedReplica: Replica | undefined,
   queue: EditQueue,
   previous: Overlay | undefined,
-): Overlay | undefined {
+): Task<Overlay | undefined> {
+  // Until its first pull a replica has no rows, but its `itemCount` includes the applied edits.
+  const replica = listedReplica?.cursor === null ? undefined : listedReplica;
   const cursor = getComparableCursor(replica, queue);
   const chunks = queue.chunks.filter(
     chunk => chunk.collectionId === collectionId,
@@ -122,20 +132,23 @@ export function computeOverlay(
     firstEdit !== undefined &&
     firstEdit.status !== 'rejected' &&
     isCollectionCreation(firstEdit);
-  if ((replica?.cursor ?? null) === null && !isCreatedHere) {
+  if (!replica && !isCreatedHere) {
     return undefined;
   }
 
   if (previous && previous.replica === replica && previous.cursor === cursor) {
     const appendedDrafts = findAppendedDrafts(previous, chunks);
     if (appendedDrafts) {
-      const content = applyEdits(previous.content, appendedDrafts);
+      const content = yield* applyEditsInSteps(
+        previous.content,
+        appendedDrafts,
+      );
       return { replica, cursor, chunks, content };
     }
   }
   const base =
     replica?.content ?? createEmptyContent(createBlankCollection(collectionId));
   const drafts = listDrafts(chunks, cursor);
-  const content = replayDrafts(base, drafts, previous?.content);
+  const content = yield* replayDrafts(base, drafts, previous?.content);
   return { replica, cursor, chunks, content };
 }

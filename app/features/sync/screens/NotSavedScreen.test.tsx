@@ -1,11 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { draftUpdate } from '@data/edits/drafts';
-import { renderScreen } from '@dev/testing/render';
+import { renderScreen, type TestApp } from '@dev/testing/render';
 import { FREEZER, SOUP_ID } from '@dev/testing/sync';
 import { rejectPushes, saveInApp } from '@dev/testing/sync/screens';
 
-async function renderWithRejectedEdit(): Promise<void> {
+async function renderWithRejectedEdit(): Promise<TestApp> {
   const app = await renderScreen('NotSaved', undefined, {
     collections: [FREEZER],
   });
@@ -14,6 +14,7 @@ async function renderWithRejectedEdit(): Promise<void> {
     app,
     draftUpdate('item', SOUP_ID, { description: 'Leek and potato' }),
   );
+  return app;
 }
 
 test('shows the reason and what was typed', async () => {
@@ -41,4 +42,10 @@ test('keeps a change when the user cancels', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 
   expect(screen.getByText('Leek and potato')).toBeOnTheScreen();
+});
+
+test('dismisses the notice that leads to it', async () => {
+  const { runtime } = await renderWithRejectedEdit();
+
+  expect(runtime.store.getState().notices).toEqual([]);
 });

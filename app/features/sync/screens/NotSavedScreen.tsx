@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorText } from '@app/api/errors';
@@ -15,7 +15,7 @@ import {
 import { FailedPhotoList } from '@app/features/photos/components';
 import { useSubmission } from '@app/hooks/useSubmission';
 import type { ScreenProps } from '@app/navigation/types';
-import { useAppSelector } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useRuntime } from '@app/redux/RuntimeProvider';
 import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
@@ -25,6 +25,7 @@ import { RejectedEditCard } from '../components/RejectedEditCard';
 import { useSyncStatus } from '../hooks';
 import { selectRejectedEdits } from '../selectors';
 import { rejectedEditsDismissed } from '../state/editQueue';
+import { noticesDismissed } from '../state/notices';
 import type { RejectedEdit } from '../types';
 
 export function NotSavedScreen({
@@ -36,6 +37,12 @@ export function NotSavedScreen({
   const { submit, error } = useSubmission(getErrorText);
   const edits = useAppSelector(selectRejectedEdits);
   const { notSavedCount } = useSyncStatus();
+  const dispatch = useAppDispatch();
+
+  // The notice would only lead to this screen.
+  useEffect(() => {
+    dispatch(noticesDismissed({ action: 'showNotSaved' }));
+  }, [dispatch, notSavedCount]);
 
   async function discardEdits(discarded: RejectedEdit[]): Promise<void> {
     const isConfirmed = await confirm({

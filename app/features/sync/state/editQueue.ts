@@ -60,10 +60,13 @@ function reduceChunks(
     const { collectionId, recordsById } = action.payload;
     return replaceEdits(
       chunks,
+      // A push sends the oldest pending edits, so a chunk's first one decides.
       chunk =>
         chunk.collectionId === collectionId &&
         countEdits(chunk).pendingCount > 0 &&
-        chunk.edits.some(edit => recordsById.has(edit.id)),
+        recordsById.has(
+          chunk.edits.find(edit => edit.status === 'pending')?.id ?? '',
+        ),
       edit => recordsById.get(edit.id) ?? edit,
     );
   }
