@@ -32,7 +32,9 @@ function createScreenProject(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/dev/testing/jest/libraryMocks.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/configureQueries.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/jest/configureTestingLibrary.js',
+    ],
     moduleNameMapper: {
       '\\.ttf$': '<rootDir>/dev/testing/jest/fontStub.js',
     },

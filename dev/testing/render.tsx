@@ -6,10 +6,9 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
-import { serverApi } from '@app/api/serverApi';
 import type { Schemas, User } from '@app/api/types';
 import { AppProviders } from '@app/AppProviders';
 import { selectCollectionContent } from '@app/features/sync/selectors';
@@ -52,12 +51,11 @@ export interface TestScreen extends TestApp {
 
 const startedRuntimes: AppRuntime[] = [];
 
-// RTK Query keeps an unused result behind a 60 s timer, which keeps Jest alive.
+// The screens unmount first, and stopping a runtime then cancels the timers that would keep Jest alive.
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   for (const runtime of startedRuntimes.splice(0)) {
     await runtime.stop();
-    runtime.store.dispatch(serverApi.util.resetApiState());
   }
 });
 
