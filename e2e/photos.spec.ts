@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import {
   addMember,
@@ -122,6 +123,27 @@ test('a photo that was seen stays available offline', async ({
   await openCoin(phone);
 
   await expectLoadedPhoto(phone.page, 'Photo 1 of 1');
+});
+
+test('the viewer shares the stored photo', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  const coins = await seedCollection(ana, SEED);
+  await uploadPhotos(ana, coins.getItemId('20 Francs'), [OBVERSE.buffer]);
+  const phone = await openDevice(ana);
+  await openCoin(phone);
+  await phone.page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+
+  const { bytes } = await phone.receiveSharedFile(() =>
+    phone.page.getByRole('button', { name: 'Share photo' }).click(),
+  );
+
+  expect(await sharp(bytes).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1000,
+  });
 });
 
 test('dragging reorders the photos', async ({ createUser, openDevice }) => {

@@ -58,6 +58,11 @@ test('not available offline', async ({ createUser, openDevice }) => {
   await openItem(page, 'Coins', ITEM_NAME);
   await expect(page.getByText(/will load when/)).toBeVisible();
   await captureScene(page, 'photos-offline');
+
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  await page.getByRole('button', { name: 'Share photo' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScene(page, 'photos-viewer-offline');
 });
 
 test('editor and uploads', async ({ createUser, openDevice }) => {

@@ -8,11 +8,11 @@ import {
   canRetryFailure,
   getFailureText,
 } from '@app/features/photos/failureText';
+import { useSharePhoto } from '@app/features/photos/hooks/useSharePhoto';
 import type { QueuedPhoto, UploadFailure } from '@app/features/photos/slice';
 import { useCollectionContent, useShowNotice } from '@app/features/sync/hooks';
 import { useAppSelector } from '@app/redux/hooks';
 import { useRuntime } from '@app/redux/RuntimeProvider';
-import { useServices } from '@app/services';
 import { getItem } from '@data/shards';
 
 interface FailedPhotoRowProps {
@@ -49,6 +49,7 @@ function FailedPhotoRow({
             onPress={onRetry}
           />
         )}
+        {/* A camera photo exists nowhere else, so the user can take a copy before removing it. */}
         {failure !== 'file_missing' && (
           <Button
             title="Share"
@@ -71,20 +72,13 @@ function FailedPhotoRow({
 /** The photos that the server refused: those of one item, or all when `itemId` is absent. */
 export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
   const { photoQueue } = useRuntime();
-  const { files, sharing } = useServices();
   const { confirm } = useDialogs();
+  const sharePhoto = useSharePhoto();
   const showNotice = useShowNotice();
   const queue = useAppSelector(state => state.photoQueue);
 
   function showError(error: unknown): void {
     showNotice(getErrorText(error));
-  }
-
-  /** A camera photo exists nowhere else, so the user can take a copy before removing it. */
-  async function sharePhoto({ path }: QueuedPhoto): Promise<void> {
-    const uri = `${files.cacheUri}/photo.jpg`;
-    await files.copyFile(`${files.documentsUri}/${path}`, uri);
-    await sharing.shareFile({ uri, mimeType: 'image/jpeg' });
   }
 
   async function removePhoto(publicId: string): Promise<void> {
@@ -109,7 +103,9 @@ export function FailedPhotoList({ itemId }: { itemId?: string }): ReactNode {
         onRetry={() =>
           void photoQueue.retryFailedPhoto(photo.publicId).catch(showError)
         }
-        onShare={() => void sharePhoto(photo).catch(showError)}
+        onShare={() =>
+          void sharePhoto(photo.publicId, 'Photo').catch(showError)
+        }
         onRemove={() => void removePhoto(photo.publicId)}
       />
     ) : (

@@ -74,6 +74,14 @@ test('the library fills the item up to ten photos', async () => {
   expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
 });
 
+test('an item over the limit says how many photos to remove', async () => {
+  await openEditor(
+    Array.from({ length: 12 }, (_, index) => buildPhoto(`p${index}`, index)),
+  );
+
+  expect(screen.getByText(/Remove 2 so that/)).toBeOnTheScreen();
+});
+
 test('an unreadable image is reported, and the others are kept', async () => {
   const app = await openEditor();
   app.services.photoPicker.queuePhotos([{}, {}]);

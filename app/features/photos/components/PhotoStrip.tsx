@@ -23,7 +23,12 @@ import { LIMITS } from '@data/limits';
 const DRAG_ACTIVATION_DISTANCE = 10;
 
 function getFooterText(photoCount: number): string | undefined {
-  if (photoCount >= LIMITS.photosPerItem) {
+  const excessCount = photoCount - LIMITS.photosPerItem;
+  // Another member added photos while this device's were waiting to upload.
+  if (excessCount > 0) {
+    return `An item holds up to ${LIMITS.photosPerItem} photos. Remove ${excessCount} so that the rest can be uploaded.`;
+  }
+  if (excessCount === 0) {
     return `An item holds up to ${LIMITS.photosPerItem} photos. Hold and drag to reorder.`;
   }
   return photoCount > 1 ? 'Hold and drag to reorder.' : undefined;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { saveEdits } from '@app/features/sync/editCommands';
 import { draftItemDelete, draftPhotoDelete } from '@data/edits/drafts';
@@ -29,6 +29,33 @@ test('the buttons page through the photos', async () => {
   await pressControl('Previous photo');
 
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+test("Share sends the shown photo under its item's name", async () => {
+  const bytes = new Uint8Array([1, 2]);
+  app.services.transport.stubRoute('GET /media/edge', { body: bytes });
+
+  await pressControl('Share photo');
+
+  await waitFor(() =>
+    expect(app.services.sharing.sharedFiles).toEqual([
+      {
+        name: expect.stringMatching(/^coin .*\.jpg$/),
+        mimeType: 'image/jpeg',
+        bytes,
+      },
+    ]),
+  );
+});
+
+test('Share says so when the photo cannot be downloaded', async () => {
+  await act(async () => app.services.network.setOnline(false));
+
+  await pressControl('Share photo');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /Can't reach server/,
+  );
 });
 
 test('Close goes back', async () => {

@@ -7,10 +7,18 @@ import {
   type GalleryRefType,
 } from 'react-native-zoom-toolkit';
 
-import { IconButton, Text } from '@app/components';
+import { getErrorText } from '@app/api/errors';
+import {
+  Banner,
+  BAR_FONT_SCALE_LIMIT,
+  IconButton,
+  Text,
+} from '@app/components';
 import { PhotoImage } from '@app/features/photos/components/PhotoImage';
 import { PhotoUnavailable } from '@app/features/photos/components/PhotoUnavailable';
+import { useSharePhoto } from '@app/features/photos/hooks/useSharePhoto';
 import { useCollectionContent } from '@app/features/sync/hooks';
+import { useSubmission } from '@app/hooks/useSubmission';
 import type { ScreenProps } from '@app/navigation/types';
 import { createStylesHook, DarkThemeScope, metrics } from '@app/theme';
 import type { Item } from '@data/model';
@@ -22,6 +30,52 @@ interface PhotoViewerProps {
   item: Item;
   initialIndex: number;
   onClose(): void;
+}
+
+interface TopBarProps {
+  itemName: string;
+  publicId: string;
+  onClose(): void;
+}
+
+function TopBar({ itemName, publicId, onClose }: TopBarProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sharePhoto = useSharePhoto();
+  const { submit, isBusy, error } = useSubmission(getErrorText);
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left + 6,
+    paddingRight: insets.right + 6,
+  };
+  return (
+    <View style={styles.top}>
+      <View style={[styles.bar, padding]}>
+        <IconButton icon="close" label="Close" color="text" onPress={onClose} />
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+          style={styles.title}
+        >
+          {itemName}
+        </Text>
+        <IconButton
+          icon="export-variant"
+          label="Share photo"
+          color="text"
+          size={24}
+          disabled={isBusy}
+          onPress={() => void submit(() => sharePhoto(publicId, itemName))}
+        />
+      </View>
+      {error !== undefined && (
+        <Banner icon="alert-circle" tone="destructive" message={error} />
+      )}
+    </View>
+  );
 }
 
 function PhotoViewer({
@@ -36,6 +90,7 @@ function PhotoViewer({
   const [shownIndex, setShownIndex] = useState(initialIndex);
   const [hasControls, setHasControls] = useState(true);
   const index = Math.min(shownIndex, photos.length - 1);
+  const shownPhoto = photos[index];
 
   function showPhoto(nextIndex: number): void {
     gallery.current?.setIndex(nextIndex);
@@ -69,34 +124,12 @@ function PhotoViewer({
           />
         )}
       />
-      {hasControls && (
-        <View
-          style={[
-            styles.bar,
-            styles.topBar,
-            {
-              paddingTop: insets.top,
-              paddingLeft: insets.left + 6,
-              paddingRight: insets.right + 6 + metrics.touchTarget,
-            },
-          ]}
-        >
-          <IconButton
-            icon="close"
-            label="Close"
-            color="text"
-            onPress={onClose}
-          />
-          <Text
-            role="heading"
-            variant="headline"
-            align="center"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {name}
-          </Text>
-        </View>
+      {hasControls && shownPhoto && (
+        <TopBar
+          itemName={name}
+          publicId={shownPhoto.publicId}
+          onClose={onClose}
+        />
       )}
       {hasControls && photos.length > 1 && (
         <View
@@ -161,14 +194,18 @@ export function PhotoViewerScreen({
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   bar: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.scrim,
   },
-  topBar: { top: 0 },
-  bottomBar: { bottom: 0, justifyContent: 'center', gap: metrics.margin },
+  top: { position: 'absolute', top: 0, left: 0, right: 0, gap: 8 },
+  bottomBar: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    gap: metrics.margin,
+  },
   title: { flex: 1 },
 }));
