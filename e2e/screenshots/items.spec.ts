@@ -54,11 +54,13 @@ test('a freezer item', async ({ createUser, openDevice }) => {
   await getButton(page, 'Add item').first().click();
   await getTextbox(page, 'Name').fill('Beef stew');
   await getTextbox(page, 'Portions').fill('4');
+  await getButton(page, 'Type Frozen on').click();
   await getTextbox(page, 'Frozen on').fill('2027-01-10');
   await getButton(page, 'Save').click();
   await getTextbox(page, 'Add a tag').fill('homemade, be');
   await captureScene(page, 'item-editor-invalid');
 
+  await getButton(page, 'Type Use by').click();
   await getTextbox(page, 'Use by').fill('2027-04-10');
   await getButton(page, 'Save and add another').click();
   await expect(page.getByText('Saved “Beef stew”.')).toBeVisible();

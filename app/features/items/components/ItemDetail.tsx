@@ -113,7 +113,13 @@ export function ItemDetail({
       }
     >
       <PhotoCarousel collectionId={collectionId} item={item} />
-      <Text selectable role="heading" variant="title" style={styles.name}>
+      <Text
+        selectable
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={1.5}
+        style={styles.name}
+      >
         {item.name}
       </Text>
       <Breadcrumb content={content} containerId={item.containerId} />

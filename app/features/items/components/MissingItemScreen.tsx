@@ -16,7 +16,7 @@ export function MissingItemScreen({
 }: MissingItemScreenProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <Screen title="Item" isModal={isModal}>
+    <Screen title="Item" titleMode="onScroll" isModal={isModal}>
       <EmptyState
         icon="cube-off-outline"
         tint="gray"
