@@ -12,7 +12,8 @@ export function States(): ReactNode {
   return (
     <Card padded>
       <ChipGroup>
-        <Chip label="rare" />
+        <Chip label="Filter" icon="filter-variant" onPress={onPress} />
+        <Chip label="rare" isSelected={false} onPress={onPress} />
         <Chip label="france" isSelected onPress={onPress} />
         <Chip label="homemade" onRemove={onPress} />
       </ChipGroup>
