@@ -6,6 +6,7 @@ export interface Submission {
   isBusy: boolean;
   /** The message for the last submission's failure. */
   error: string | undefined;
+  clearError: () => void;
 }
 
 function describeSaveError(): string {
@@ -38,5 +39,5 @@ export function useSubmission(
     }
   }
 
-  return { submit, isBusy, error };
+  return { submit, isBusy, error, clearError: () => setError(undefined) };
 }

@@ -4,7 +4,7 @@ import type { TaskContext } from '@data/checkpoint';
 
 import { type Submission, useSubmission } from './useSubmission';
 
-export interface Task extends Omit<Submission, 'submit'> {
+export interface Task extends Pick<Submission, 'isBusy' | 'error'> {
   /** Runs `action` unless one is running. A rejection becomes `error`. */
   start: (action: (context: TaskContext) => Promise<unknown>) => void;
   /** From 0 to 1. */

@@ -40,19 +40,19 @@ export function CodeForm({
   });
 
   function submitCode(): void {
+    resending.clearError();
     void verification.submit(
       createFormRequest(
         form,
         async ({ code }) =>
           onVerified(await verifyCode({ email, code }).unwrap()),
-        {
-          invalid_code: 'code',
-        },
+        { invalid_code: 'code' },
       ),
     );
   }
 
   function resendCode(): void {
+    verification.clearError();
     void resending.submit(async () => {
       await requestCode({ email }).unwrap();
       form.reset();

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '@dev/fakes';
+import type { StubResponse } from '@dev/fakes/transport';
+import { pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/render';
 import { TEST_TOKEN, TEST_USER } from '@dev/testing/runtime';
 
@@ -10,13 +13,16 @@ const session = {
   passwordCleared: false,
 };
 
-function submitPassword(email = 'ana@example.com') {
+function submitPassword(email = 'ana@example.com'): void {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
-async function submitCode(services, response) {
+async function submitCode(
+  services: FakeServices,
+  response: StubResponse,
+): Promise<void> {
   services.transport.stubRoute('POST /auth/code/request', { status: 204 });
   services.transport.stubRoute('POST /auth/code/verify', response);
   fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
@@ -69,6 +75,16 @@ it('retries after the server was unreachable', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('No collections yet')).toBeOnTheScreen();
+});
+
+it('shows only the latest failure when both ways to sign in fail', async () => {
+  await renderApp({ user: null });
+  submitPassword();
+  await screen.findByText(/Can't reach server/);
+
+  await pressControl('Email me a code instead');
+
+  expect(await screen.findAllByText(/Can't reach server/)).toHaveLength(1);
 });
 
 it('shows a wrong code inline', async () => {

@@ -46,18 +46,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   });
 
   function submitPassword(): void {
+    codeSubmission.clearError();
     void passwordSubmission.submit(
       createFormRequest(
         form,
         async values => startSession(await signIn(values).unwrap()),
-        {
-          invalid_credentials: 'password',
-        },
+        { invalid_credentials: 'password' },
       ),
     );
   }
 
   function submitEmail(): void {
+    passwordSubmission.clearError();
     void codeSubmission.submit(async () => {
       form.clearErrors();
       if (await form.trigger('email', { shouldFocus: true })) {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '@dev/testing/render';
 
-function submitForm(password) {
+function submitForm(password: string): void {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Ana');
   fireEvent.changeText(screen.getByLabelText('Password'), password);
   fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
