@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { StubResponse } from '@dev/fakes/transport';
 import { renderScreen } from '@dev/testing/render';
 import { createScreenServices } from '@dev/testing/screenServices';
 
-function buildPage(name, nextCursor) {
+function buildPage(name: string, nextCursor: string | null): StubResponse {
   const collection = {
     id: name,
     name,
@@ -36,6 +37,19 @@ it('loads the next page at the end of the list', async () => {
   fireEvent(await screen.findByText('Coins'), 'endReached');
 
   expect(await screen.findByText('Stamps')).toBeOnTheScreen();
+});
+
+it('keeps the loaded pages when the next page fails', async () => {
+  const services = createScreenServices();
+  services.transport.stubRoute('GET /explore', ({ query }) =>
+    query.cursor ? { status: 503 } : buildPage('Coins', 'next'),
+  );
+  await renderScreen('Explore', undefined, { services });
+
+  fireEvent(await screen.findByText('Coins'), 'endReached');
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByText('Coins')).toBeOnTheScreen();
 });
 
 it('loads on Retry after a failure', async () => {

@@ -2,44 +2,46 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getErrorText } from '@app/api/errors';
 import {
+  Banner,
   CardCell,
   EmptyState,
   ListScreen,
-  Row,
   SearchField,
   SkeletonRows,
-  Text,
 } from '@app/components';
-import { CoverTile } from '@app/features/photos/components';
 import { RequestErrorState } from '@app/features/sync/components/RequestErrorState';
 import { useDebouncedValue } from '@app/hooks/useDebouncedValue';
 import { usePullToRefresh } from '@app/hooks/usePullToRefresh';
 import type { ScreenProps } from '@app/navigation/types';
-import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
-import { resolveIcon } from '@data/appearance';
 import { LIMITS } from '@data/limits';
-import { formatQuantity } from '@data/numbers';
 
 import { useExploreCollectionsInfiniteQuery } from '../api';
+import { PublicCollectionRow } from '../components/PublicCollectionRow';
 
 const SEARCH_DELAY_MS = 200;
-const COVER_SIZE = 64;
 
 export function ExploreScreen({
   navigation,
 }: ScreenProps<'Explore'>): ReactNode {
-  const { locale } = useServices();
   const isFocused = useIsFocused();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDebouncedValue(typedQuery.trim(), SEARCH_DELAY_MS);
   // Subscribing on focus refetches the list, so that a collection that went private disappears.
-  const { data, error, hasNextPage, fetchNextPage, refetch } =
-    useExploreCollectionsInfiniteQuery(query, { skip: !isFocused });
+  const {
+    data,
+    error,
+    isFetchNextPageError,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useExploreCollectionsInfiniteQuery(query, { skip: !isFocused });
   const refreshProps = usePullToRefresh(refetch);
-  const collections =
-    (!error && data?.pages.flatMap(page => page.collections)) || [];
+  const isListFailed = error !== undefined && !isFetchNextPageError;
+  const pages = data && !isListFailed ? data.pages : [];
+  const collections = pages.flatMap(page => page.collections);
 
   function renderEmptyList(): ReactNode {
     if (error) {
@@ -87,41 +89,31 @@ export function ExploreScreen({
         data: collections,
         keyExtractor: collection => collection.id,
         ListEmptyComponent: <>{renderEmptyList()}</>,
-        onEndReached: hasNextPage ? () => void fetchNextPage() : undefined,
+        ListFooterComponent: isFetchNextPageError ? (
+          <Banner
+            icon="alert-circle"
+            tone="destructive"
+            message={getErrorText(error)}
+            action={{ title: 'Retry', onPress: () => void fetchNextPage() }}
+          />
+        ) : null,
+        ListFooterComponentStyle: styles.footer,
+        onEndReached:
+          hasNextPage && !error ? () => void fetchNextPage() : undefined,
         renderItem: ({ item: collection, index }) => (
           <CardCell
             isFirst={index === 0}
             isLast={index === collections.length - 1}
           >
-            <Row
-              chevron
-              leading={
-                <CoverTile
-                  photoIds={collection.coverPhotoIds}
-                  icon={resolveIcon(collection.icon)}
-                  tint={collection.color}
-                  size={COVER_SIZE}
-                />
-              }
-              title={collection.name}
-              subtitle={`${collection.ownerDisplayName} · ${formatQuantity(collection.itemCount, 'item', locale)}`}
+            <PublicCollectionRow
+              collection={collection}
               onPress={() =>
                 navigation.navigate('Container', {
                   collectionId: collection.id,
                   containerId: null,
                 })
               }
-            >
-              {collection.description !== '' && (
-                <Text
-                  variant="subtitle"
-                  color="secondaryText"
-                  numberOfLines={2}
-                >
-                  {collection.description}
-                </Text>
-              )}
-            </Row>
+            />
           </CardCell>
         ),
       }}
@@ -131,4 +123,5 @@ export function ExploreScreen({
 
 const styles = StyleSheet.create({
   searchField: { marginBottom: metrics.margin },
+  footer: { marginTop: metrics.margin },
 });
