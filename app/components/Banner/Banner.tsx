@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useIsTablet } from '@app/hooks/useIsTablet';
 import { createStylesHook, metrics, useIsLargeText } from '@app/theme';
 
 import { Button, IconButton } from '../Button';
@@ -25,10 +26,12 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isTablet = useIsTablet();
   useAnnouncement(tone === 'destructive' ? message : undefined);
   const color = tone === 'neutral' ? 'secondaryText' : tone;
   // Beside the message, the action would leave it too narrow a column.
-  const isActionBelow = useIsLargeText() || onDismiss !== undefined;
+  const isActionBelow = !isTablet && (isLargeText || onDismiss !== undefined);
   const actionButton = action && (
     <Button
       {...action}

@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
   },
   textButton: { paddingHorizontal: 10 },
   backArea: { flex: 1, flexDirection: 'row' },
-  backButton: { flexShrink: 1, paddingRight: 6 },
+  backButton: { flexShrink: 1, maxWidth: 220, paddingRight: 6 },
   backTitle: { flexShrink: 1, marginLeft: -1 },
 });

@@ -50,7 +50,7 @@ export function Row({
   const isLargeText = useIsLargeText();
   const columns = (
     <>
-      <View style={[styles.texts, isLargeText && styles.wideColumn]}>
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
         <Text
           variant={variant}
           color={titleColor}
@@ -102,7 +102,7 @@ export function Row({
   const isPressable = Boolean(
     touchableProps.onPress ?? touchableProps.onLongPress,
   );
-  const mainStyle = [styles.main, isLargeText && styles.wideColumn];
+  const mainStyle = [styles.main, isLargeText && styles.wideMain];
 
   return (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
@@ -145,7 +145,8 @@ const styles = StyleSheet.create({
   chevron: { marginRight: -4 },
   accessory: { paddingRight: 12 },
   // With large text, what does not fit beside a wide column moves under it.
-  wideColumn: { minWidth: '68%' },
+  wideMain: { minWidth: '68%' },
+  wideTexts: { minWidth: '75%' },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wrappingColumns: {
     flex: 1,

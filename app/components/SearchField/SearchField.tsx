@@ -129,6 +129,6 @@ const useStyles = createStylesHook(colors => ({
     minHeight: metrics.touchTarget,
     paddingHorizontal: 9,
   },
-  input: { flex: 1, alignSelf: 'stretch' },
-  placeholder: { flex: 1 },
+  input: { flex: 1, alignSelf: 'stretch', paddingVertical: 8 },
+  placeholder: { flex: 1, paddingVertical: 8 },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getErrorText } from '@app/api/errors';
 import {
   ActionRow,
+  Banner,
   Card,
   Row,
   Screen,
@@ -11,8 +12,7 @@ import {
 } from '@app/components';
 import { NAME_INPUT_PROPS } from '@app/features/auth/inputProps';
 import { useCurrentUser, useSession } from '@app/features/session/hooks';
-import { OfflineBanner } from '@app/features/sync/components';
-import { useSyncStatus } from '@app/features/sync/hooks';
+import { useIsOnline, useSyncStatus } from '@app/features/sync/hooks';
 import { useSubmission } from '@app/hooks/useSubmission';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
@@ -29,6 +29,7 @@ export function AccountScreen({
   const user = useCurrentUser();
   const { signOut, updateUser } = useSession();
   const { pendingCount, notSavedCount } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { confirm, showPrompt } = useDialogs();
   const [updateAccount] = useUpdateAccountMutation();
   const signOutSubmission = useSubmission(getErrorText);
@@ -74,7 +75,12 @@ export function AccountScreen({
 
   return (
     <Screen title="Account" titleMode="large">
-      <OfflineBanner />
+      {!isOnline && (
+        <Banner
+          icon="cloud-off-outline"
+          message="You're offline. Changing your account needs a connection."
+        />
+      )}
       <Card>
         <Row
           leading={<Avatar name={user.displayName} size={56} />}

@@ -42,7 +42,6 @@ export function FieldPreview({
           <Text
             aria-live="polite"
             weight="500"
-            align="right"
             tabular
             numberOfLines={2}
             style={!isLargeText && styles.value}
@@ -61,5 +60,5 @@ export function FieldPreview({
 
 const styles = StyleSheet.create({
   card: { marginTop: 6, marginBottom: 12 },
-  value: { maxWidth: '60%' },
+  value: { maxWidth: '60%', textAlign: 'right' },
 });

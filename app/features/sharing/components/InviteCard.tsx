@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '@app/api/errors';
 import type { Schemas } from '@app/api/types';
-import { Button, Card, IconTile, Row } from '@app/components';
+import { Button, Card, IconTile, Text } from '@app/components';
 import { useRefresh, useShowNotice } from '@app/features/sync/hooks';
 import { useSubmission } from '@app/hooks/useSubmission';
 import { metrics } from '@app/theme';
@@ -29,21 +29,21 @@ export function InviteCard({
   }
 
   return (
-    <Card error={submission.error}>
-      <Row
-        leading={
-          <IconTile
-            icon={resolveIcon(invite.collectionIcon)}
-            tint={invite.collectionColor}
-          />
-        }
-        title={invite.collectionName}
-        subtitle={
-          invite.inviterDisplayName
-            ? `${invite.inviterDisplayName} invited you`
-            : 'You were invited'
-        }
-      />
+    <Card padded error={submission.error}>
+      <View style={styles.summary}>
+        <IconTile
+          icon={resolveIcon(invite.collectionIcon)}
+          tint={invite.collectionColor}
+        />
+        <View style={styles.texts}>
+          <Text>{invite.collectionName}</Text>
+          <Text variant="subtitle" color="secondaryText">
+            {invite.inviterDisplayName
+              ? `${invite.inviterDisplayName} invited you`
+              : 'You were invited'}
+          </Text>
+        </View>
+      </View>
       <View style={styles.buttons}>
         <Button
           title="Decline"
@@ -68,12 +68,14 @@ export function InviteCard({
 }
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1, gap: 2 },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 10,
-    padding: metrics.margin,
-    paddingTop: 6,
+    marginTop: 12,
+    marginBottom: 4,
   },
-  button: { flexGrow: 1, flexBasis: 110, minHeight: metrics.touchTarget },
+  button: { flexGrow: 1, minWidth: 110, minHeight: metrics.touchTarget },
 });

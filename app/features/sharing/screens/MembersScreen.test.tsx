@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import type { Role } from '@data/model';
+import type { FakeServices } from '@dev/fakes';
 import { renderScreen } from '@dev/testing/render';
 import { buildContent } from '@dev/testing/rows';
 import { TEST_USER } from '@dev/testing/runtime';
@@ -7,7 +9,7 @@ import { createScreenServices } from '@dev/testing/screenServices';
 
 const addedAt = '2020-01-01T00:00:00Z';
 
-async function renderMembers(role) {
+async function renderMembers(role: Role): Promise<FakeServices> {
   const content = buildContent({});
   const services = createScreenServices();
   const members = [

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '@app/api/errors';
 import {
@@ -119,7 +120,11 @@ function MemberList({ collection }: { collection: Collection }): ReactNode {
               leading={<Avatar name={name} />}
               title={isCurrentUser ? `${name} (you)` : name}
               subtitle={member.email}
-              trailing={<RoleBadge role={member.role} />}
+              trailing={
+                <View style={canManage && !isEditable && styles.chevronSpace}>
+                  <RoleBadge role={member.role} />
+                </View>
+              }
               chevron={isEditable}
               onPress={isEditable ? () => showMemberMenu(member) : undefined}
             />
@@ -130,3 +135,8 @@ function MemberList({ collection }: { collection: Collection }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns a badge with those of the rows that have a chevron.
+  chevronSpace: { marginRight: 26 },
+});
