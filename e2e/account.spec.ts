@@ -1,6 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import type { TestBackend } from '@dev/backend';
+
 import { expect, FREEZER_SEED, seedCollection, signIn, test } from './support';
 
-async function signInWithCode(page, backend, email) {
+async function signInWithCode(
+  page: Page,
+  backend: TestBackend,
+  email: string,
+): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Email me a code instead' }).click();
   await page

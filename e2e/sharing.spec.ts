@@ -1,15 +1,21 @@
+import type { Page } from '@playwright/test';
+
 import {
+  type Account,
   addMember,
   expect,
   FREEZER_SEED,
   inviteByEmail,
   publishCollection,
+  type SeedCollection,
   seedCollection,
+  type SeededCollection,
   test,
 } from './support';
+import { openCollection } from './support/browse';
 import { openCollectionTool } from './support/collectionMenu';
 
-const COINS = {
+const COINS: SeedCollection = {
   name: 'Coins',
   fields: [
     { label: 'Grade', type: 'string' },
@@ -20,23 +26,21 @@ const COINS = {
   ],
 };
 
-async function openCollection(page, name) {
-  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
-}
-
-async function sendInvite(page, email) {
+async function sendInvite(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: 'Invite by email' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send invite' }).click();
 }
 
-async function openPublicCollection(page, name) {
+async function openPublicCollection(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Explore' }).click();
   await page.getByLabel('Search public collections').fill(name.toLowerCase());
   await openCollection(page, name);
 }
 
-let ana, ben, coins;
+let ana: Account;
+let ben: Account;
+let coins: SeededCollection;
 
 test.beforeEach(async ({ createUser }) => {
   ana = await createUser('Ana Silva');

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Account } from '@dev/seed';
 import { type CoinDesign, drawCoinPhoto } from '@dev/seed/photos/coin';
 
+import { openCollection } from './browse';
 import type { Device } from './Device';
 
 interface ImageFile {
@@ -25,7 +26,7 @@ export async function openItem(
   collectionName: string,
   itemName: string,
 ): Promise<void> {
-  await page.getByRole('button', { name: collectionName }).first().click();
+  await openCollection(page, collectionName);
   await page.getByRole('button', { name: itemName }).first().click();
 }
 
