@@ -1,4 +1,5 @@
 import '../preview/fonts.css';
+import '../preview/page.css';
 
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -7,7 +8,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AppProviders } from '@app/AppProviders';
 import { createAppRuntime } from '@app/redux/runtime';
-import { useTheme } from '@app/theme';
+import { metrics, useTheme } from '@app/theme';
 import { createFakeServices } from '@dev/fakes';
 import { BrowserDatePicker } from '@dev/preview/services/BrowserDatePicker';
 
@@ -19,7 +20,12 @@ const runtime = createAppRuntime(services);
 function StoryNavigator({ Story }: { Story: ComponentType }): ReactElement {
   return (
     <NavigationContainer theme={useTheme().navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { paddingTop: metrics.margin },
+        }}
+      >
         <Stack.Screen name="Story">{() => <Story />}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>
