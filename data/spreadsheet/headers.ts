@@ -66,7 +66,7 @@ const IDENTIFIER_WORD =
   /\b(?:ids?|isbns?\d*|issn|ean\d*|upc|gtin|asin|sku|barcode|serial|lccn|oclc|dewey|zip|postcode|phone|code|ref|reference|version|catalog(?:ue)?|accession)\b|\b(?:number|no|nr|num)\W*$|\w\s?#|nummer$|(?:object|coll|publisher|image)id$/;
 const MEASURE_WORD = /\b(?:date|year|price|value|cost|count)\b/;
 const DATE_WORD =
-  /\b(?:date|datum|fecha|purchased|acquired|added|expires|expiry|use by|best before)\b/;
+  /\b(?:date|datum|fecha|purchased|bought|acquired|added|expires|expiry|use by|best before)\b/;
 const YEAR_WORD = /year|jahr|annee|\bano\b|date|released|published|vintage/;
 const PRIVATE_WORD = /private/;
 const HOMEBOX_PREFIX = /^HB\.(field\.)?/;

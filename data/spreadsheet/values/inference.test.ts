@@ -55,6 +55,8 @@ describe('a number column', () => {
     [['12.5 kg', '3 kg'], [12.5, 3], { suffix: ' kg' }],
     [['15%', '7%'], [15, 7], { suffix: '%' }],
     [['1.2345E+03'], [1234.5], { decimals: 1 }],
+    [['6.3E+00', '7E+00'], [6.3, 7], { decimals: 1 }],
+    [['１２．５', '٣'], [12.5, 3], { decimals: 1 }],
     [['1.250', '0.750'], [1.25, 0.75], { decimals: 3 }],
   ])('reads %j', async (cells, values, format) => {
     expect(await previewColumn(cells)).toMatchObject({
@@ -142,9 +144,12 @@ describe('a date column', () => {
     ]);
   });
 
-  it('reads Excel day numbers under a date header', async () => {
-    expect((await previewColumn(['44309'], 'Purchase date')).values).toEqual([
-      '2021-04-23',
-    ]);
-  });
+  it.each(['Purchase date', 'Bought'])(
+    'reads Excel day numbers under the header %s',
+    async header => {
+      expect((await previewColumn(['44309'], header)).values).toEqual([
+        '2021-04-23',
+      ]);
+    },
+  );
 });

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { LIMITS } from '@data/limits';
-import { isStorableNumber } from '@data/numbers';
+import { convertDigitsToAscii, isStorableNumber } from '@data/numbers';
 
 export type DecimalMark = '.' | ',';
 
@@ -32,9 +32,17 @@ const DIGITS: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
 };
 const LEADING_ZERO = /^0\d/;
+const UNSIGNED_EXPONENT = /^e\d/i;
 const LONG_DIGIT_RUN = /^\d{10,}$/;
 /** A double holds this many significant digits exactly. */
 const EXACT_DIGIT_COUNT = 15;
+
+/** Converts other scripts' digits, and the full-width separators that go with them. */
+function normalizeDigits(text: string): string {
+  return /[\u0660-\uffff]/.test(text)
+    ? convertDigitsToAscii(text).replace(/．/g, '.').replace(/，/g, ',')
+    : text;
+}
 
 function normalizeAffix(affix: string): string {
   return affix.replace(/\s/, ' ');
@@ -55,7 +63,7 @@ export function parseNumberText(
   decimalMark: DecimalMark,
 ): ParsedNumber | null {
   const enclosedText = ACCOUNTING_NEGATIVE.exec(text)?.[1];
-  const match = NUMBER_TEXT.exec(enclosedText ?? text);
+  const match = NUMBER_TEXT.exec(normalizeDigits(enclosedText ?? text));
   if (!match) {
     return null;
   }
@@ -101,7 +109,7 @@ export function parseNumberText(
       (isBareInteger &&
         (LONG_DIGIT_RUN.test(groups) ||
           sign === '+' ||
-          exponent !== '' ||
+          UNSIGNED_EXPONENT.test(exponent) ||
           enclosedText !== undefined)),
   };
 }
