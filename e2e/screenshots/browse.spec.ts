@@ -132,10 +132,89 @@ test('freezer', async ({ createUser, openDevice }) => {
   await captureScene(page, 'container-count-zero');
   await chooseInSheet(page, 'Keep');
   await captureScene(page, 'container-offline');
-  await device.setScreenSize('smallPhone');
-  await getItemRow(page, 'Bolognese sauce').hover();
-  await page.mouse.wheel(0, 600);
+});
+
+test('many items', async ({ createUser, openDevice }) => {
+  const ana = await createUser('Ana Silva');
+  const items = Array.from({ length: 600 }, (_, index) => ({
+    name: `${index + 1} Francs`,
+    containerPath: ['Commemorative issues'],
+    values: { Value: index + 1, Year: 1800 + (index % 200) },
+    tags: [`series ${(index % 20) + 1}`],
+  }));
+  await seedCollection(ana, { ...COINS_SEED, containers: [], items });
+  const device = await openDevice(ana);
+  const { page } = device;
+
+  await openCollection(page, 'Coins', 'Commemorative issues');
+  await device.setOnline(false);
+  await getItemRows(page).first().hover();
+  await page.mouse.wheel(0, 900);
   await captureScene(page, 'container-scrolled');
+
+  await chooseMenuAction(page, 'All items');
+  await getButton(page, 'More tags').click();
+  await captureScene(page, 'filter-tags');
+  await page.getByRole('searchbox').fill('gold');
+  await captureSheet(page, 'filter-tags-no-results');
+
+  await chooseMenuAction(page, 'Select items');
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Delete').click();
+  await captureScene(page, 'selection-delete');
+  await page.evaluate(() => {
+    // A write that never ends keeps the progress on screen.
+    window.stowbook.keyValueStorage.setMany = () => new Promise(() => {});
+  });
+  await chooseInSheet(page, 'Delete');
+  await captureScene(page, 'selection-progress');
+});
+
+test('changes that the device cannot store', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  await seedCollection(ana, MOVING_BOXES_SEED);
+  const { page } = await openDevice(ana);
+  await openCollection(page, 'Moving boxes');
+  await page.evaluate(() =>
+    window.stowbook.keyValueStorage.failures.failAlways('setMany'),
+  );
+
+  await chooseMenuAction(page, 'Reorder containers');
+  await getButton(page, 'Reorder Box 2').click();
+  await chooseInSheet(page, 'Move to top');
+  await page.getByRole('alert').waitFor();
+  await captureScene(page, 'container-order-error');
+  await getButton(page, 'Done').click();
+
+  await longPress(getContainerRow(page, 'Box 1'));
+  await chooseInSheet(page, 'Delete');
+  await chooseInSheet(page, /^Delete everything inside/);
+  await page.getByText("Couldn't save that change").waitFor();
+  await captureScene(page, 'container-delete-error');
+});
+
+test('a collection that is loading, and that fails to load', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  const coins = await seedCollection(ana, COINS_SEED);
+  await publishCollection(ana, coins.id);
+  const device = await openDevice(await createUser('Ben Okafor'));
+  const link = `stowbook://collections/${coins.id}`;
+  const { page } = device;
+
+  await page.route('**/changes*', () => undefined);
+  await device.launchApp({ link });
+  await captureScene(page, 'container-loading');
+
+  await page.route('**/changes*', route => route.abort());
+  await device.launchApp({ link });
+  await getButton(page, 'Retry').waitFor();
+  await captureScene(page, 'container-error');
 });
 
 test('moving boxes', async ({ createUser, openDevice }) => {

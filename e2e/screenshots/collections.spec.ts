@@ -83,6 +83,12 @@ test("an owner's settings", async ({ createUser, openDevice }) => {
   await getButton(page, 'Delete').click();
   await captureScene(page, 'collection-delete-prompt');
 
+  await page.route('**/collections/*', route => route.abort());
+  await getTextbox(page, 'Collection name').fill('Coins');
+  await getButton(page, 'Delete').click();
+  await page.getByText("Can't reach server").waitFor();
+  await captureScene(page, 'collection-delete-error');
+
   await getButton(page, 'Cancel').click();
   await device.setOnline(false);
   await page.getByText('Deleting a collection needs').scrollIntoViewIfNeeded();
