@@ -48,6 +48,7 @@ textarea {
   }
 
   > div:nth-child(2) {
+    top: 2px;
     left: 2px;
     width: 27px !important;
     height: 27px !important;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@app/components';
 import { ItemThumbnail } from '@app/features/photos/components';
 import { useServices } from '@app/services';
+import { useIsLargeText } from '@app/theme';
 import { splitCountField } from '@data/counts';
 import {
   formatListValue,
@@ -99,7 +100,7 @@ function TrailingValue({
   const needsLabel = formatListValue(field, value, locale) !== valueText;
   return (
     <>
-      <Text weight="500" align="right" tabular>
+      <Text weight="500" tabular>
         {valueText}
       </Text>
       {needsLabel && <FieldLabel field={field} />}
@@ -119,6 +120,7 @@ export const ItemRow = memo(function ItemRow({
   onLongPress,
 }: ItemRowProps): ReactNode {
   const { locale } = useServices();
+  const isLargeText = useIsLargeText();
   const isCheckbox = isSelected !== undefined;
   const split =
     editableCollectionId && !isCheckbox ? splitCountField(fields) : null;
@@ -146,7 +148,7 @@ export const ItemRow = memo(function ItemRow({
       }
       trailing={
         !split && (
-          <View style={styles.trailing}>
+          <View style={!isLargeText && styles.trailing}>
             {isRightSideFree
               ? badges
               : trailingField && (
@@ -158,7 +160,7 @@ export const ItemRow = memo(function ItemRow({
       accessory={
         split &&
         editableCollectionId && (
-          <View style={styles.stepper}>
+          <View style={[styles.stepper, isLargeText && styles.wideStepper]}>
             <CountStepper
               collectionId={editableCollectionId}
               item={item}
@@ -186,5 +188,7 @@ export const ItemRow = memo(function ItemRow({
 const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
   stepper: { alignItems: 'center', paddingBottom: 4 },
+  // With its label beside it, the stepper is too wide for the name's line in every row.
+  wideStepper: { flexDirection: 'row-reverse', gap: 8 },
   fieldLabel: { maxWidth: 100, marginTop: -1, fontSize: 11 },
 });

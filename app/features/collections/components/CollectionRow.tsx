@@ -1,44 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useMemo } from 'react';
+import { Fragment, memo, type ReactNode, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RoleBadge, Row, Text } from '@app/components';
+import { RoleBadge, Row, Text, type TextColor } from '@app/components';
 import { CoverTile } from '@app/features/photos/components';
 import { getCoverPhotoIds } from '@app/features/photos/covers';
 import { SyncIcon } from '@app/features/sync/components';
 import { useSyncStatus } from '@app/features/sync/hooks';
 import { useToday } from '@app/hooks/useToday';
 import { useServices } from '@app/services';
+import { useIsLargeText } from '@app/theme';
 import { resolveIcon } from '@data/appearance';
-import { listDueItems } from '@data/dueDates';
+import { type DueItem, listDueItems } from '@data/dueDates';
 import type { Collection } from '@data/model';
 import { formatCount, formatQuantity } from '@data/numbers';
 
 import { useDisplayedContent } from '../hooks/useDisplayedContent';
 
-interface CollectionRowProps {
-  collection: Collection;
+interface Warning {
+  count: number;
+  label: string;
+  color: TextColor;
 }
 
-function preventWrapping(text: string): string {
-  return text.replace(/ /g, '\u00A0');
-}
+/** Below this window width, badges beside the name would leave it one word a line. */
+const MINIMUM_WIDE_ROW_WIDTH = 360;
 
-export const CollectionRow = memo(function CollectionRow({
-  collection,
-}: CollectionRowProps): ReactNode {
-  const navigation = useNavigation();
-  const { locale } = useServices();
-  const today = useToday();
-  const content = useDisplayedContent(collection.id);
-  const { pendingCount } = useSyncStatus(collection.id);
-  const dueItems = useMemo(
-    () => (content ? listDueItems(content, today) : []),
-    [content, today],
-  );
+function listWarnings(
+  dueItems: readonly DueItem[],
+  pendingCount: number,
+): Warning[] {
   const overdueCount = dueItems.filter(
     ({ status }) => status === 'overdue',
   ).length;
-  const notes = [
+  const warnings: Warning[] = [
     { count: overdueCount, label: 'overdue', color: 'destructive' },
     {
       count: dueItems.length - overdueCount,
@@ -46,7 +41,50 @@ export const CollectionRow = memo(function CollectionRow({
       color: 'warning',
     },
     { count: pendingCount, label: 'pending', color: 'warning' },
-  ] as const;
+  ];
+  return warnings.filter(({ count }) => count > 0);
+}
+
+function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
+/** Continues the subtitle. One warning fits beside the item count; several get a line of their own. */
+function WarningTexts({ warnings }: { warnings: Warning[] }): ReactNode {
+  const { locale } = useServices();
+  return warnings.map(({ count, label, color }, index) => (
+    <Fragment key={label}>
+      {index === 0 && warnings.length > 1 ? '\n' : ' · '}
+      <Text variant="subtitle" color={color}>
+        {preventWrapping(`${formatCount(count, locale)} ${label}`)}
+      </Text>
+    </Fragment>
+  ));
+}
+
+export const CollectionRow = memo(function CollectionRow({
+  collection,
+}: {
+  collection: Collection;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { locale } = useServices();
+  const today = useToday();
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const content = useDisplayedContent(collection.id);
+  const { pendingCount } = useSyncStatus(collection.id);
+  const dueItems = useMemo(
+    () => (content ? listDueItems(content, today) : []),
+    [content, today],
+  );
+  const isNarrow = isLargeText || width < MINIMUM_WIDE_ROW_WIDTH;
+  const badges = (
+    <View style={styles.badges}>
+      {collection.role && <RoleBadge role={collection.role} />}
+      <SyncIcon collectionId={collection.id} />
+    </View>
+  );
 
   return (
     <Row
@@ -54,7 +92,7 @@ export const CollectionRow = memo(function CollectionRow({
       title={collection.name}
       leading={
         <CoverTile
-          photoIds={content ? getCoverPhotoIds(content, null) : []}
+          photoIds={getCoverPhotoIds(content, null)}
           icon={resolveIcon(collection.icon)}
           tint={collection.color}
         />
@@ -63,30 +101,22 @@ export const CollectionRow = memo(function CollectionRow({
         <>
           {formatQuantity(collection.itemCount, 'item', locale)}
           {collection.isPublic && ' · Public'}
-          {notes
-            .filter(({ count }) => count > 0)
-            .map(({ count, label, color }) => (
-              <Text key={label} variant="subtitle" color="secondaryText">
-                {' · '}
-                <Text variant="subtitle" color={color}>
-                  {preventWrapping(`${formatCount(count, locale)} ${label}`)}
-                </Text>
-              </Text>
-            ))}
+          <WarningTexts warnings={listWarnings(dueItems, pendingCount)} />
         </>
       }
-      trailing={
-        <>
-          {collection.role && <RoleBadge role={collection.role} />}
-          <SyncIcon collectionId={collection.id} />
-        </>
-      }
+      trailing={!isNarrow && badges}
       onPress={() =>
         navigation.navigate('Container', {
           collectionId: collection.id,
           containerId: null,
         })
       }
-    />
+    >
+      {isNarrow && badges}
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -12,6 +12,8 @@ import {
 import { COLLECTION_TEMPLATES } from '@data/templates';
 
 interface FirstCollectionGuideProps {
+  /** `false` until the server has confirmed that the account has no collection. */
+  isListLoaded: boolean;
   onCreate: (templateId?: string) => void;
   onImport: () => void;
   onRestore: () => void;
@@ -19,6 +21,7 @@ interface FirstCollectionGuideProps {
 
 /** The Collections tab's empty state. */
 export function FirstCollectionGuide({
+  isListLoaded,
   onCreate,
   onImport,
   onRestore,
@@ -26,8 +29,14 @@ export function FirstCollectionGuide({
   return (
     <>
       <EmptyState
-        title="No collections yet"
-        message="Start with anything you collect or keep."
+        title={
+          isListLoaded ? 'No collections yet' : 'No collections on this device'
+        }
+        message={
+          isListLoaded
+            ? 'Start with anything you collect or keep.'
+            : "Any that you already have will appear once you're connected."
+        }
         illustration={
           <View style={styles.tiles}>
             <IconTile icon="snowflake" tint="teal" size={52} />

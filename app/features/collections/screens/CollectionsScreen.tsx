@@ -94,6 +94,7 @@ export function CollectionsScreen({
     }
     return (
       <FirstCollectionGuide
+        isListLoaded={status === 'loaded'}
         onCreate={openEditor}
         onImport={openImport}
         onRestore={openRestore}

@@ -165,7 +165,8 @@ export function ItemListScreen({
 
   function getSelectionOptions(): Partial<ScreenOptions> {
     const selectedItems = sortedItems.filter(({ id }) => selectedIds?.has(id));
-    const isAllSelected = selectedItems.length === items.length;
+    const isAllSelected =
+      items.length > 0 && selectedItems.length === items.length;
     return {
       leading: (
         <BarButton
