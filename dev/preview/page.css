@@ -36,31 +36,33 @@ textarea {
   overflow: clip !important;
 }
 
-/* The preview has the bars of iOS, so it draws the switch of iOS too: a track, then a thumb. */
-:has(> input[role='switch']) {
+/* The preview has the bars of iOS, so the input covers React Native Web's switch with that of iOS.
+   A `:has()` rule on the parent would slow down every style update, and so the benchmarks. */
+input[role='switch'] {
+  inset: calc(50% - 15.5px) 0 auto auto !important;
   width: 51px !important;
   height: 31px !important;
+  border-radius: 16px;
+  background: light-dark(#d9d9dc, #3e3e40);
+  opacity: 1 !important;
+  appearance: none;
 
-  > div:nth-child(1) {
-    height: 100%;
-    border-radius: 16px !important;
-    background: light-dark(#d9d9dc, #3e3e40) !important;
-  }
-
-  > div:nth-child(2) {
+  &::before {
+    content: '';
+    position: absolute;
     top: 2px;
     left: 2px;
-    width: 27px !important;
-    height: 27px !important;
-    margin: 0 !important;
-    background: white !important;
+    width: 27px;
+    height: 27px;
+    border-radius: 50%;
+    background: white;
   }
 
-  &:has(:checked) > div:nth-child(1) {
-    background: light-dark(#1a5fd0, #5c9bff) !important;
+  &:checked {
+    background: light-dark(#1a5fd0, #5c9bff);
   }
 
-  &:has(:checked) > div:nth-child(2) {
+  &:checked::before {
     left: 22px;
   }
 }
