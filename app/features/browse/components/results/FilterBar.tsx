@@ -14,8 +14,8 @@ import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
 import { listFields } from '@data/fields';
 import type { ItemFilter } from '@data/filters';
-import type { CollectionContent, Field, Item } from '@data/model';
-import { countTags } from '@data/tags';
+import type { CollectionContent, Field } from '@data/model';
+import type { TagCount } from '@data/tags';
 
 import { describeFilter } from '../../itemText';
 import { RangeFilterSheet, ValueFilterSheet } from './FilterSheets';
@@ -28,8 +28,8 @@ export interface Criteria {
 
 interface FilterBarProps {
   content: CollectionContent;
-  /** The current results. Only their tags are offered, so that no chip leads to an empty list. */
-  items: readonly Item[];
+  /** The tags of the current results, so that no chip leads to an empty list. */
+  tagCounts: readonly TagCount[];
   criteria: Criteria;
   onChange: Dispatch<SetStateAction<Criteria>>;
 }
@@ -58,7 +58,7 @@ const TagChip = memo(function TagChip({
 /** One line of chips: the field filters, the chosen tags, and the tags that narrow the results further. */
 export function FilterBar({
   content,
-  items,
+  tagCounts,
   criteria,
   onChange,
 }: FilterBarProps): ReactNode {
@@ -67,7 +67,7 @@ export function FilterBar({
   const [sheet, openSheet] = useSheet();
   const { tags, filters } = criteria;
   const fields = listFields(content.fields);
-  const otherTags = countTags(items).filter(({ tag }) => !tags.includes(tag));
+  const otherTags = tagCounts.filter(({ tag }) => !tags.includes(tag));
   const chipTags = tags.concat(
     otherTags.slice(0, TAG_CHIP_COUNT).map(({ tag }) => tag),
   );

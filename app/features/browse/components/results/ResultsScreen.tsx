@@ -21,6 +21,7 @@ import { filterItems } from '@data/filters';
 import type { CollectionContent, Container, Item } from '@data/model';
 import { formatPath } from '@data/paths';
 import { parseQuery, searchContainers, searchItems } from '@data/search';
+import { countTags, listTags } from '@data/tags';
 
 import { useSelection } from '../../hooks/useSelection';
 import { useViewActions } from '../../hooks/useViewActions';
@@ -149,7 +150,9 @@ export function ResultsScreen({
           {header}
           <FilterBar
             content={content}
-            items={matchingItems}
+            tagCounts={
+              isNarrowed ? countTags(matchingItems) : listTags(content)
+            }
             criteria={criteria}
             onChange={setCriteria}
           />
