@@ -1,4 +1,8 @@
+import type { Page } from '@playwright/test';
+
+import type { Schemas } from '@app/api/types';
 import { getQueueManifestKey } from '@app/storage/keys';
+import { buildLink } from '@data/links';
 
 import {
   addMember,
@@ -17,6 +21,19 @@ const FLAT_FREEZER = {
     ?.slice(0, 5)
     .map(item => ({ ...item, containerPath: [] })),
 };
+
+const CHANGES_URL = '**/changes?*';
+
+/** Makes the first page of a pull one of several, and never answers the next. */
+async function stallFirstPull(page: Page): Promise<void> {
+  await page.route(CHANGES_URL, async route => {
+    if (route.request().url().endsWith('since=0')) {
+      const changes: Schemas['Changes'] = await (await route.fetch()).json();
+      const items = changes.items.slice(0, 2);
+      await route.fulfill({ json: { ...changes, items, hasMore: true } });
+    }
+  });
+}
 
 test('pending and rejected edits', async ({ createUser, openDevice }) => {
   const ana = await createUser('Ana Silva');
@@ -81,4 +98,58 @@ test('an unreadable queue', async ({ createUser, openDevice }) => {
   await device.launchApp();
   await expect(getButton(device.page, 'Retry')).toBeVisible();
   await captureScene(device.page, 'storage-error');
+});
+
+test('a first pull that is slow, and then fails', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  const device = await openDevice(ana);
+  const { page } = device;
+  await expect(page.getByText('No collections yet')).toBeVisible();
+  await device.setOnline(false);
+  await seedCollection(ana, FLAT_FREEZER);
+  await stallFirstPull(page);
+
+  await device.setOnline(true);
+  await expect(getButton(page, /^Freezer/)).toBeVisible();
+  await captureScene(page, 'first-pull-collections');
+  await openRow(page, 'Freezer');
+  await expect(
+    page.getByRole('progressbar', { name: 'Downloading' }),
+  ).toBeVisible();
+  await captureScene(page, 'first-pull');
+
+  await page.route(CHANGES_URL, route => route.abort());
+  await device.launchApp();
+  await openRow(page, 'Freezer');
+  await expect(page.getByText("Couldn't load this collection")).toBeVisible();
+  await captureScene(page, 'first-pull-failed');
+});
+
+test('a collection that is no longer shared', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  const ben = await createUser('Ben Okafor');
+  const freezer = await seedCollection(ana, FLAT_FREEZER);
+  await addMember(ana, freezer.id, ben, 'READ');
+  const device = await openDevice(ben);
+  const { page } = device;
+  await openRow(page, 'Freezer');
+  await expect(getButton(page, /^Pumpkin soup/)).toBeVisible();
+
+  await ana.api.DELETE('/collections/{id}/members/{userId}', {
+    params: { path: { id: freezer.id, userId: ben.id } },
+  });
+  await expect(page.getByText(/no longer available to you/)).toBeVisible();
+  await captureScene(page, 'collection-lost');
+
+  await device.launchApp({
+    link: buildLink({ type: 'collection', collectionId: freezer.id }),
+  });
+  await expect(page.getByText('Collection not available')).toBeVisible();
+  await captureScene(page, 'collection-unavailable');
 });
