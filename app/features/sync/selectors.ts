@@ -17,7 +17,7 @@ import type { LoadState } from './state/syncStatus';
 import type { RejectedEdit } from './types';
 
 export interface SyncStatus {
-  state: 'synced' | 'pending' | 'offline' | 'notSaved';
+  state: 'synced' | 'downloading' | 'pending' | 'offline' | 'notSaved';
   /** The edits and photos that the server has not answered. */
   pendingCount: number;
   /** The edits and photos that the server has refused. */
@@ -107,6 +107,20 @@ export function selectLoadState(
   );
 }
 
+/** Whether a pull from 0 is due, running or not yet stored. */
+function selectIsDownloading(
+  { replicas, syncStatus }: RootState,
+  collectionId: string | undefined,
+): boolean {
+  const ids =
+    collectionId === undefined ? Object.keys(replicas) : [collectionId];
+  return ids.some(
+    id =>
+      replicas[id]?.cursor === null ||
+      syncStatus.loadStates[id]?.status === 'loading',
+  );
+}
+
 /** Without `collectionId`, covers all collections. */
 export function selectSyncStatus(
   state: RootState,
@@ -130,7 +144,11 @@ export function selectSyncStatus(
   if (notSavedCount > 0) {
     return { state: 'notSaved', ...counts };
   }
-  return { state: selectIsOnline(state) ? 'synced' : 'offline', ...counts };
+  if (!selectIsOnline(state)) {
+    return { state: 'offline', ...counts };
+  }
+  const isDownloading = selectIsDownloading(state, collectionId);
+  return { state: isDownloading ? 'downloading' : 'synced', ...counts };
 }
 
 /** Returns the rejected edits, newest first. */

@@ -26,6 +26,7 @@ const APPEARANCES: Record<
   { icon: IconName; color: TextColor }
 > = {
   synced: { icon: 'cloud-check-outline', color: 'secondaryText' },
+  downloading: { icon: 'cloud-download-outline', color: 'secondaryText' },
   pending: { icon: 'cloud-upload-outline', color: 'warning' },
   offline: { icon: 'cloud-off-outline', color: 'secondaryText' },
   notSaved: { icon: 'cloud-alert-outline', color: 'destructive' },
@@ -34,6 +35,7 @@ const APPEARANCES: Record<
 function getLabel(status: SyncStatus, locale: string): string {
   return {
     synced: 'Synced',
+    downloading: 'Downloading',
     pending: `${formatCount(status.pendingCount, locale)} pending`,
     offline: 'Offline',
     notSaved: `${formatCount(status.notSavedCount, locale)} not saved`,
@@ -41,10 +43,13 @@ function getLabel(status: SyncStatus, locale: string): string {
 }
 
 function explainStatus(
-  { pendingCount }: SyncStatus,
+  { state, pendingCount }: SyncStatus,
   isOnline: boolean,
   locale: string,
 ): string {
+  if (state === 'downloading') {
+    return 'Downloading to this device, for use offline.';
+  }
   if (pendingCount === 0) {
     return isOnline
       ? 'All your changes are saved.'

@@ -2,6 +2,7 @@ import type { Schemas } from '@app/api/types';
 import {
   selectCollections,
   selectLoadState,
+  selectSyncStatus,
 } from '@app/features/sync/selectors';
 import { yieldToEventLoop } from '@data/checkpoint';
 import {
@@ -95,6 +96,24 @@ describe('a pull', () => {
       progress: { loadedCount: 1, totalCount: 2 },
     });
     expect(device.content && countItems(device.content)).toBe(2);
+  });
+
+  test('counts as downloading until its first rows are stored', async () => {
+    const device = new TestDevice();
+    const storage = device.services.keyValueStorage;
+    const { setMany } = storage;
+    let stateDuringWrite;
+    jest.spyOn(storage, 'setMany').mockImplementation(entries => {
+      if (Object.keys(entries).some(key => key.endsWith('/items/0'))) {
+        stateDuringWrite = selectSyncStatus(device.state).state;
+      }
+      return setMany(entries);
+    });
+
+    await device.signIn();
+
+    expect(stateDuringWrite).toBe('downloading');
+    expect(selectSyncStatus(device.state).state).toBe('synced');
   });
 
   test('lets a timer run before it shows many rows', async () => {

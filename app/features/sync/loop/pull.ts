@@ -9,7 +9,7 @@ import type { PassContext } from '../context';
 import { getComparableCursor } from '../queue/overlay';
 import { cursorStored } from '../state/editQueue';
 import { replicaPulled } from '../state/replicas';
-import { loadStateChanged } from '../state/syncStatus';
+import { loadStateChanged, loadStateCleared } from '../state/syncStatus';
 import type { PullProgress, Replica } from '../types';
 import { isPublicReplica } from '../types';
 import { ChangeSet, toCollection } from './applyChanges';
@@ -147,6 +147,7 @@ export async function pullCollection(
     return;
   }
   await persistence.flushReplica(collectionId);
+  store.dispatch(loadStateCleared(collectionId));
   await queueWriter.commit(
     clockAction,
     cursorStored({ collectionId, cursor: replica.cursor ?? 0 }),

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import type { PullProgress } from '../types';
 import { collectionRemoved } from './actions';
-import { collectionsListed, replicaPulled } from './replicas';
+import { collectionsListed } from './replicas';
 
 export interface LoadState {
   status: 'loading' | 'loaded' | 'error' | 'unavailable';
@@ -15,7 +15,7 @@ interface SyncStatusState {
   hasNetwork: boolean;
   isServerReachable: boolean;
   listStatus: 'loading' | 'loaded' | 'error';
-  /** The states of the collections that have no content to show. */
+  /** The states of the collections whose last pull failed, or whose pull from 0 is not stored yet. */
   loadStates: Record<string, LoadState>;
 }
 
@@ -57,9 +57,6 @@ const slice = createSlice({
     builder
       .addCase(collectionsListed, state => {
         state.listStatus = 'loaded';
-      })
-      .addCase(replicaPulled, (state, { payload }) => {
-        delete state.loadStates[payload.content.collection.id];
       })
       .addCase(collectionRemoved, (state, { payload }) => {
         state.loadStates[payload.collectionId] = { status: 'unavailable' };
