@@ -18,7 +18,6 @@ export interface Palette {
   accentFill: string;
   destructiveFill: string;
   warningFill: string;
-  successFill: string;
   /** Behind text that matches a search. */
   highlight: string;
   scrim: string;
@@ -42,7 +41,6 @@ export const lightPalette: Palette = {
   accentFill: 'rgba(26, 95, 208, 0.1)',
   destructiveFill: 'rgba(190, 42, 36, 0.09)',
   warningFill: 'rgba(190, 104, 0, 0.11)',
-  successFill: 'rgba(30, 112, 52, 0.1)',
   highlight: '#FFEC9E',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
@@ -65,7 +63,6 @@ export const darkPalette: Palette = {
   accentFill: 'rgba(92, 155, 255, 0.13)',
   destructiveFill: 'rgba(255, 107, 94, 0.13)',
   warningFill: 'rgba(241, 163, 59, 0.13)',
-  successFill: 'rgba(76, 208, 107, 0.13)',
   highlight: '#5C4A00',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -13,7 +13,6 @@ export function Tones(): ReactNode {
         <Badge label="Owner" tone="accent" />
         <Badge label="Incomplete" tone="warning" />
         <Badge label="1 day overdue" tone="destructive" />
-        <Badge label="New" tone="success" />
       </ChipGroup>
     </Card>
   );

@@ -9,7 +9,6 @@ const TONES = {
   accent: { text: 'accent', fill: 'accentFill' },
   warning: { text: 'warning', fill: 'warningFill' },
   destructive: { text: 'destructive', fill: 'destructiveFill' },
-  success: { text: 'success', fill: 'successFill' },
 } as const;
 
 export type Tone = keyof typeof TONES;
@@ -24,6 +23,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
   const { text, fill } = TONES[tone];
   return (
     <PaperBadge
+      numberOfLines={2}
       maxFontSizeMultiplier={1.4}
       style={[
         styles.badge,

@@ -60,7 +60,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && (
-        <Icon name={icon} size={isLarge ? 20 : 16} color={color} />
+        <Icon
+          allowFontScaling
+          name={icon}
+          size={isLarge ? 20 : 16}
+          color={color}
+        />
       )}
       <Text
         variant={isLarge ? 'headline' : 'callout'}

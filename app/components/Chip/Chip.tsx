@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
-import { createStylesHook, metrics, useTheme } from '@app/theme';
+import {
+  createStylesHook,
+  metrics,
+  useIsLargeText,
+  useTheme,
+} from '@app/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { MAX_FONT_SCALE } from '../Text';
@@ -31,6 +36,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isCheckbox = isSelected !== undefined;
   const isButton = onPress !== undefined && !isCheckbox;
   const isFilled = isSelected === true || onRemove !== undefined;
@@ -43,7 +49,10 @@ export function Chip({
       accessibilityRole={isButton ? 'button' : 'text'}
       accessibilityLabel={isButton ? accessibleLabel : undefined}
       icon={
-        iconName && (() => <Icon name={iconName} size={15} color={color} />)
+        iconName &&
+        (() => (
+          <Icon allowFontScaling name={iconName} size={15} color={color} />
+        ))
       }
       closeIcon={() => (
         <View style={styles.removeTarget}>
@@ -57,7 +66,11 @@ export function Chip({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={isButton ? () => onPress() : undefined}
       onClose={onRemove && (() => onRemove())}
-      style={[styles.chip, isFilled && styles.filled]}
+      style={[
+        styles.chip,
+        isLargeText && styles.largeChip,
+        isFilled && styles.filled,
+      ]}
       textStyle={[styles.label, onRemove && styles.removableLabel]}
     >
       {label}
@@ -94,6 +107,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: CHIP_RADIUS,
     backgroundColor: colors.strongFill,
   },
+  largeChip: { maxWidth: 320 },
   filled: { backgroundColor: colors.accent },
   label: {
     flexGrow: 1,

@@ -2,7 +2,7 @@ import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { useServices } from '@app/services';
-import { createStylesHook, metrics } from '@app/theme';
+import { createStylesHook, metrics, useIsLargeText } from '@app/theme';
 import { formatDate, parseDate, toCalendarDate } from '@data/dates';
 
 import { IconButton } from '../Button';
@@ -32,6 +32,7 @@ export function DateRow({
   ...rowProps
 }: DateRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { clock, DatePicker, locale } = useServices();
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(
@@ -43,7 +44,10 @@ export function DateRow({
   const [isFocused, setIsFocused] = useState(false);
   const date = parseDate(value, locale);
   const isInvalid = date === null && value.trim() !== '';
-  const showsText = isFocused || isInvalid;
+  const isTyping = isFocused || isInvalid;
+  // Large text leaves no room for the date's button beside the label.
+  const showsText = isTyping || isLargeText;
+  const restingText = isLargeText && date !== null ? formatDate(date) : '';
   const dateText = date === null ? 'Choose a date' : formatDate(date);
   // The calendar of iOS opens with today selected, and ignores a tap on the selected day.
   const offersToday = isPickerOpen && date === null && Platform.OS === 'ios';
@@ -58,7 +62,16 @@ export function DateRow({
     setIsPickerOpen(false);
   }
 
-  const accessory = showsText ? (
+  const keyboardButton = !isTyping && (
+    <IconButton
+      icon="keyboard-outline"
+      label={`Type ${rowProps.label}`}
+      color="secondaryText"
+      size={20}
+      onPress={() => inputRef.current?.focus()}
+    />
+  );
+  const calendarButton = showsText ? (
     <IconButton
       icon="calendar-month-outline"
       label={`${rowProps.label}, ${dateText}`}
@@ -66,29 +79,20 @@ export function DateRow({
       onPress={togglePicker}
     />
   ) : (
-    <>
-      <IconButton
-        icon="keyboard-outline"
-        label={`Type ${rowProps.label}`}
-        color="secondaryText"
-        size={20}
-        onPress={() => inputRef.current?.focus()}
-      />
-      <Touchable
-        aria-label={`${rowProps.label}, ${dateText}`}
-        hitSlop={HIT_SLOP}
-        onPress={togglePicker}
-        style={styles.dateButton}
+    <Touchable
+      aria-label={`${rowProps.label}, ${dateText}`}
+      hitSlop={HIT_SLOP}
+      onPress={togglePicker}
+      style={styles.dateButton}
+    >
+      <Text
+        variant="form"
+        color={date === null ? 'accent' : 'text'}
+        align="center"
       >
-        <Text
-          variant="form"
-          color={date === null ? 'accent' : 'text'}
-          align="center"
-        >
-          {dateText}
-        </Text>
-      </Touchable>
-    </>
+        {dateText}
+      </Text>
+    </Touchable>
   );
 
   return (
@@ -99,10 +103,15 @@ export function DateRow({
         keyboardType="numbers-and-punctuation"
         {...rowProps}
         ref={inputRef}
-        layout="inline"
+        layout={isLargeText ? 'stacked' : 'inline'}
         placeholder={showsText ? 'YYYY-MM-DD' : undefined}
-        value={showsText ? value : ''}
-        accessory={accessory}
+        value={isTyping ? value : restingText}
+        accessory={
+          <>
+            {keyboardButton}
+            {calendarButton}
+          </>
+        }
         onFocus={event => {
           setIsFocused(true);
           setIsPickerOpen(false);

@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
     textAlign: 'right',
   },
-  blankInput: { flexBasis: 0 },
+  // Android refuses the focus to a view whose width is 0.
+  blankInput: { flexBasis: 1 },
 });

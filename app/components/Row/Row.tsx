@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { metrics, useIsLargeText } from '@app/theme';
+import { createStylesHook, metrics, useIsLargeText } from '@app/theme';
 
 import { Icon } from '../Icon';
 import { Text, type TextColor } from '../Text';
@@ -48,34 +48,51 @@ export function Row({
   ...touchableProps
 }: RowProps): ReactNode {
   const isLargeText = useIsLargeText();
-  const columns = (
-    <>
-      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
-        <Text
-          variant={variant}
-          color={titleColor}
-          numberOfLines={isLargeText ? titleLines * 2 : titleLines}
-        >
-          {title}
+  const styles = useStyles();
+  const texts = (
+    <View style={[styles.texts, isLargeText && styles.wideColumn]}>
+      <Text
+        variant={variant}
+        color={titleColor}
+        numberOfLines={isLargeText ? titleLines * 2 : titleLines}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="subtitle" color="secondaryText">
+          {subtitle}
         </Text>
-        {subtitle ? (
-          <Text variant="subtitle" color="secondaryText">
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
-      </View>
-      {value !== undefined && (
-        <Text
-          variant={variant}
-          color="secondaryText"
-          numberOfLines={2}
-          tabular
-          style={isLargeText ? styles.wrappedValue : styles.value}
-        >
-          {value}
-        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+  const valueText = value !== undefined && (
+    <Text
+      variant={variant}
+      color="secondaryText"
+      numberOfLines={2}
+      tabular
+      style={isLargeText ? styles.wrappedValue : styles.value}
+    >
+      {value}
+    </Text>
+  );
+  const columns = isLargeText ? (
+    <View style={styles.wrappingColumns}>
+      {texts}
+      {valueText ? (
+        <View style={styles.wrappedDetails}>
+          {valueText}
+          {trailing}
+        </View>
+      ) : (
+        trailing
       )}
+    </View>
+  ) : (
+    <>
+      {texts}
+      {valueText}
       {trailing}
     </>
   );
@@ -84,13 +101,13 @@ export function Row({
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <RowBody
         inset={!leading}
-        style={[styles.body, Boolean(accessory) && styles.bodyBeforeAccessory]}
+        style={[
+          styles.body,
+          Boolean(accessory) && styles.bodyBeforeAccessory,
+          isLargeText && styles.borderless,
+        ]}
       >
-        {isLargeText ? (
-          <View style={styles.wrappingColumns}>{columns}</View>
-        ) : (
-          columns
-        )}
+        {columns}
         {chevron && (
           <View style={styles.chevron}>
             <Icon name="chevron-right" />
@@ -102,10 +119,11 @@ export function Row({
   const isPressable = Boolean(
     touchableProps.onPress ?? touchableProps.onLongPress,
   );
-  const mainStyle = [styles.main, isLargeText && styles.wideMain];
+  const mainStyle = [styles.main, isLargeText && styles.wideColumn];
 
   return (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+      {isLargeText && <View style={styles.separator} />}
       {isPressable ? (
         <Touchable feedback="highlight" {...touchableProps} style={mainStyle}>
           {content}
@@ -118,7 +136,7 @@ export function Row({
       {accessory ? (
         <RowBody
           inset={false}
-          style={[styles.accessory, isLargeText && styles.wrappedAccessory]}
+          style={[styles.accessory, isLargeText && styles.borderless]}
         >
           {accessory}
         </RowBody>
@@ -127,7 +145,7 @@ export function Row({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row' },
   main: { flex: 1, flexDirection: 'row' },
   leading: {
@@ -145,8 +163,7 @@ const styles = StyleSheet.create({
   chevron: { marginRight: -4 },
   accessory: { paddingRight: 12 },
   // With large text, what does not fit beside a wide column moves under it.
-  wideMain: { minWidth: '68%' },
-  wideTexts: { minWidth: '75%' },
+  wideColumn: { minWidth: '75%' },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wrappingColumns: {
     flex: 1,
@@ -156,6 +173,21 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
+  wrappedDetails: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 8,
+  },
   wrappedValue: { flexShrink: 1 },
-  wrappedAccessory: { borderTopWidth: 0, paddingBottom: 7 },
-});
+  // One separator for the whole row, because that of a wrapped accessory would cross it.
+  borderless: { borderTopWidth: 0 },
+  separator: {
+    position: 'absolute',
+    top: 0,
+    left: metrics.margin,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.separator,
+  },
+}));

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { useIsLargeText } from '@app/theme';
 
 import { Text, type TextColor } from '../Text';
 import { RowBody } from './RowBody';
@@ -7,22 +9,25 @@ import { RowBody } from './RowBody';
 export interface ValueRowProps {
   label: string;
   value: string;
-  /** Puts the label above the value, for long text. */
+  /** Puts the label above the value, which is the default for text too long to share a line. */
   stacked?: boolean;
   valueColor?: TextColor;
-  /** Follows the value, such as a badge. */
-  trailing?: ReactNode;
 }
+
+/** The characters of a label and its value that fit on one line of a phone. */
+const MAX_INLINE_LENGTH = 34;
 
 /** A label with a read-only value that can be selected and copied. */
 export function ValueRow({
   label,
   value,
-  stacked = false,
+  stacked,
   valueColor,
-  trailing,
 }: ValueRowProps): ReactNode {
-  if (stacked) {
+  const maxInlineLength = useIsLargeText()
+    ? MAX_INLINE_LENGTH / 2
+    : MAX_INLINE_LENGTH;
+  if (stacked ?? label.length + value.length > maxInlineLength) {
     return (
       <RowBody style={styles.stacked}>
         <Text variant="caption" color="secondaryText" weight="500">
@@ -41,20 +46,12 @@ export function ValueRow({
   }
   return (
     <RowBody style={styles.inline}>
-      <Text variant="form" style={styles.shrinking}>
+      <Text variant="form" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>
-        {trailing}
-        <Text
-          selectable
-          variant="form"
-          color={valueColor}
-          style={styles.shrinking}
-        >
-          {value}
-        </Text>
-      </View>
+      <Text selectable variant="form" color={valueColor} style={styles.value}>
+        {value}
+      </Text>
     </RowBody>
   );
 }
@@ -74,12 +71,6 @@ const styles = StyleSheet.create({
     columnGap: 16,
     paddingVertical: 9,
   },
-  value: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexShrink: 1,
-    gap: 8,
-    marginLeft: 'auto',
-  },
-  shrinking: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
+  label: { flexShrink: 1 },
 });

@@ -133,7 +133,6 @@ export function ScreenFrame({
               role="heading"
               variant="largeTitle"
               numberOfLines={3}
-              maxFontSizeMultiplier={1.5}
               style={styles.largeTitle}
             >
               {title}

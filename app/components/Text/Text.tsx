@@ -17,8 +17,10 @@ export type TextColor =
   | 'warning'
   | 'success';
 
+type TextVariant = keyof typeof typography;
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: TextColor;
   weight?: TextStyle['fontWeight'];
   align?: TextStyle['textAlign'];
@@ -28,6 +30,13 @@ export interface TextProps extends NativeTextProps {
 
 /** Text follows the system's size setting up to this factor. */
 export const MAX_FONT_SCALE = 2;
+
+/** As on both platforms, text that is already large grows less. */
+const HEADING_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.4,
+  title: 1.5,
+  heading: 1.75,
+};
 
 export function Text({
   variant = 'body',
@@ -41,7 +50,9 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE
+      }
       // Unlike `View`, the native `Text` does not read `aria-live`.
       accessibilityLiveRegion={
         textProps['aria-live'] === 'polite' ? 'polite' : undefined

@@ -21,12 +21,7 @@ export function AuthHeader({
       <View style={styles.tile}>
         <Icon name={icon} size={46} color="onAccent" />
       </View>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        align="center"
-        maxFontSizeMultiplier={1.5}
-      >
+      <Text role="heading" variant="largeTitle" align="center">
         {title}
       </Text>
       <Text color="secondaryText" align="center" style={styles.message}>
