@@ -8,6 +8,7 @@ import (
 	"slices"
 	"strings"
 
+	jsonv2 "github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
 	jsonv1 "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
@@ -48,7 +49,7 @@ type wireChange struct {
 // no changes, and only those of its other members that could be read.
 func Parse(text json.RawMessage) (parsed Edit, problems contract.FieldErrors) {
 	var wire wireEdit
-	// After a type mismatch, Unmarshal still fills the other members.
+	// After a type mismatch, the v1 rules still fill the other members.
 	decodeErr := jsonv1.Unmarshal(text, &wire)
 	parsed = Edit{
 		RawID:        wire.ID,
@@ -143,11 +144,11 @@ func parseChange(rules schema, key string, wire wireChange) (Change, string) {
 		return Change{}, problem
 	}
 	var value any
-	if err := jsonv1.Unmarshal(wire.Value, &value); err != nil {
+	if err := jsonv2.Unmarshal(wire.Value, &value); err != nil {
+		if len(wire.Value) > 0 && !isWellFormedUnicode(wire.Value) {
+			return Change{}, problemInvalidUnicode
+		}
 		return Change{}, "The value is missing or out of range."
-	}
-	if !isWellFormedUnicode(wire.Value) {
-		return Change{}, problemInvalidUnicode
 	}
 	if wire.Timestamp != nil {
 		change.Timestamp = int64(min(max(*wire.Timestamp, 0), maxTimestamp))
@@ -174,7 +175,7 @@ func parseKey(rules schema, key string) (Change, valueParser, string) {
 }
 
 // isWellFormedUnicode reports whether a JSON text is free of invalid UTF-8 and lone surrogates.
-// Unmarshal replaces both with U+FFFD, so they cannot be detected after decoding.
+// jsonv2.Unmarshal fails on both, but jsonv1.Unmarshal replaces them with U+FFFD.
 func isWellFormedUnicode(text []byte) bool {
 	return jsontext.Value(text).IsValid(jsontext.AllowDuplicateNames(true))
 }
