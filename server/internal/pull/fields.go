@@ -1,8 +1,6 @@
 package pull
 
 import (
-	"github.com/lib/pq"
-
 	"stowbook.app/server/internal/catalog"
 	"stowbook.app/server/internal/contract"
 )
@@ -23,17 +21,6 @@ func (r pageReader) readFields(page *contract.Changes) error {
 		}
 	}
 	return nil
-}
-
-// listHiddenFieldIDs returns the fields whose values items hold but the page must omit.
-func (r pageReader) listHiddenFieldIDs() (pq.StringArray, error) {
-	var ids []string
-	err := r.tx.Raw(`
-		SELECT id::text FROM fields
-		WHERE collection_id = ? AND NOT is_purged AND (deleted_at IS NOT NULL OR (members_only AND NOT ?))`,
-		r.collectionID, r.isMember).Scan(&ids).Error
-	// A nil array would be NULL, and jsonb minus NULL is NULL.
-	return append(pq.StringArray{}, ids...), err
 }
 
 func toContractField(field catalog.Field) contract.Field {

@@ -35,24 +35,30 @@ type Authorship struct {
 	UpdatedAt time.Time  `json:"updatedAt"`
 }
 
+// selectItems omits the values of deleted fields, and for a public viewer of members-only fields.
 const selectItems = `
-	SELECT version, deleted_at IS NOT NULL, id, container_id, name, description, field_values - ?::text[], tags,
+	SELECT version, deleted_at IS NOT NULL, id, container_id, name, description,
+		field_values - ARRAY(
+			SELECT id::text FROM fields
+			WHERE collection_id = @collectionID AND NOT is_purged AND (deleted_at IS NOT NULL OR (members_only AND NOT @isMember))),
+		tags,
 		(SELECT coalesce(json_agg(json_build_object('publicId', id, 'width', width, 'height', height, 'order', sort_order)
 				ORDER BY sort_order, id), '[]')
 			FROM photos WHERE item_id = items.id AND deleted_at IS NULL),
 		created_by, updated_at
 	FROM items
-	WHERE collection_id = ? AND version > ?
+	WHERE collection_id = @collectionID AND version > @since
 	ORDER BY version
-	LIMIT ?`
+	LIMIT @limit`
 
 // readItems fills page.Items. When more items remain, it ends the page at the last one's version.
 func (r pageReader) readItems(page *contract.Changes) (err error) {
-	hiddenFieldIDs, err := r.listHiddenFieldIDs()
-	if err != nil {
-		return err
-	}
-	rows, err := r.tx.Raw(selectItems, hiddenFieldIDs, r.collectionID, r.since, MaxPageItemCount+1).Rows()
+	rows, err := r.tx.Raw(selectItems, map[string]any{
+		"collectionID": r.collectionID,
+		"isMember":     r.isMember,
+		"since":        r.since,
+		"limit":        MaxPageItemCount + 1,
+	}).Rows()
 	if err != nil {
 		return err
 	}

@@ -50,13 +50,23 @@ func ReadPage(tx *gorm.DB, collectionID, userID uuid.UUID, since int64) (contrac
 		return page, err
 	}
 	reader := pageReader{tx: tx, collectionID: collectionID, isMember: view.Role != nil, since: since}
-	// readItems lowers page.Version when the page is full, which bounds the other two.
-	for _, read := range []func(*contract.Changes) error{reader.readItems, reader.readContainers, reader.readFields} {
-		if err := read(&page); err != nil {
-			return contract.Changes{}, err
-		}
+	err = reader.readRows(&page)
+	return page, err
+}
+
+func (r pageReader) readRows(page *contract.Changes) error {
+	// readItems lowers page.Version when the page is full, which bounds the other rows.
+	if err := r.readItems(page); err != nil {
+		return err
 	}
-	return page, nil
+	// No two rows share a version, so the items can account for the whole range.
+	if int64(len(page.Items)) == page.Version-r.since {
+		return nil
+	}
+	if err := r.readContainers(page); err != nil {
+		return err
+	}
+	return r.readFields(page)
 }
 
 func (r pageReader) selectVersionRange(lastVersion int64) *gorm.DB {
