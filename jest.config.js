@@ -44,6 +44,9 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a run also transforms React Native.
   testTimeout: 120_000,
+  // Each screen test file adds tens of megabytes to its worker's heap. A worker
+  // of 2 GB takes longer to exit than the 500 ms after which Jest kills it.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...sharedOptions,
