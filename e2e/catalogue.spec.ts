@@ -182,6 +182,28 @@ test("saving from a stale editor keeps another member's change", async ({
   }
 });
 
+test('an open editor returns with its text after the session expires', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  await seedCollection(ana, { name: 'Coins' });
+  const { page } = await openDevice(ana);
+  await openRow(page, 'Coins');
+  await startNewItem(page, 'Écu');
+
+  // A new password ends the user's other sessions.
+  const newPassword = 'battery staple';
+  await ana.api.PUT('/account/password', {
+    body: { currentPassword: ana.password, newPassword },
+  });
+  await getTextbox(page, 'Password').fill(newPassword);
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Écu/)).toBeVisible();
+});
+
 test('deleting an item in its editor returns to the list', async ({
   createUser,
   openDevice,
