@@ -45,6 +45,18 @@ test('carousel and viewer', async ({ createUser, openDevice }) => {
   await captureScene(page, 'photos-viewer-zoomed');
 });
 
+test('carousel in landscape', async ({ createUser, openDevice }) => {
+  const ana = await createUser('Ana Silva');
+  const coins = await seedCollection(ana, SEED);
+  await uploadPhotos(ana, coins.getItemId(ITEM_NAME), [OBVERSE.buffer]);
+  const { page } = await openDevice(ana);
+  await openItem(page, 'Coins', ITEM_NAME);
+
+  await page.setViewportSize({ width: 740, height: 400 });
+
+  await captureScene(page, 'photos-carousel-landscape');
+});
+
 test('not available offline', async ({ createUser, openDevice }) => {
   const ana = await createUser('Ana Silva');
   const coins = await seedCollection(ana, SEED);

@@ -6,7 +6,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Touchable } from '@app/components';
 import { FailedPhotoList } from '@app/features/photos/components/FailedPhotoList';
@@ -24,6 +29,8 @@ export interface PhotoCarouselProps {
 }
 
 const ASPECT_RATIO = 10 / 7;
+/** Keeps the item's name in view on a phone in landscape. */
+const MAX_WINDOW_HEIGHT_SHARE = 0.6;
 
 /** An item's photos as pages. Tapping one opens the viewer. */
 export function PhotoCarousel({
@@ -34,6 +41,10 @@ export function PhotoCarousel({
   const scrollView = useRef<ScrollView>(null);
   const [pageWidth, setPageWidth] = useState(0);
   const [scrolledIndex, setScrolledIndex] = useState(0);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
+  const pageHeight = Math.min(pageWidth / ASPECT_RATIO, maxHeight);
+  // Filling a flatter frame would crop too much of a photo.
+  const canCrop = pageHeight < maxHeight;
   const activeIndex = Math.min(scrolledIndex, photos.length - 1);
 
   const alignActivePage = useEffectEvent((width: number) =>
@@ -48,7 +59,10 @@ export function PhotoCarousel({
   return (
     <>
       <View
-        style={styles.frame}
+        style={[
+          styles.frame,
+          !canCrop && { aspectRatio: pageWidth / pageHeight },
+        ]}
         onLayout={event => setPageWidth(event.nativeEvent.layout.width)}
       >
         <ScrollView
@@ -77,9 +91,9 @@ export function PhotoCarousel({
                 <PhotoImage
                   publicId={publicId}
                   size="original"
-                  resizeMode={width > height ? 'cover' : 'contain'}
+                  resizeMode={canCrop && width > height ? 'cover' : 'contain'}
                   fallback={<PhotoUnavailable />}
-                  style={{ width: pageWidth, height: pageWidth / ASPECT_RATIO }}
+                  style={{ width: pageWidth, height: pageHeight }}
                 />
               </Touchable>
               <View style={styles.status}>
