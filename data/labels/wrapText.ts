@@ -3,10 +3,10 @@ const ELLIPSIS = '…';
 /** Returns the longest start of `text` that fits, and at least its first character. */
 function takeFittingText(
   text: string,
-  fits: (line: string) => boolean,
+  isWithinWidth: (line: string) => boolean,
 ): string {
   let length = 1;
-  while (length < text.length && fits(text.slice(0, length + 1))) {
+  while (length < text.length && isWithinWidth(text.slice(0, length + 1))) {
     length += 1;
   }
   return text.slice(0, length);
@@ -16,19 +16,20 @@ function takeFittingText(
 export function wrapText(
   text: string,
   maximumLineCount: number,
-  fits: (line: string) => boolean,
+  isWithinWidth: (line: string) => boolean,
 ): string[] {
   const lines: string[] = [];
   let rest = text;
-  while (!fits(rest) && lines.length < maximumLineCount - 1) {
-    const fittingLength = takeFittingText(rest, fits).length;
+  while (!isWithinWidth(rest) && lines.length < maximumLineCount - 1) {
+    const fittingLength = takeFittingText(rest, isWithinWidth).length;
     const spaceIndex = rest.lastIndexOf(' ', fittingLength);
     const lineLength = spaceIndex > 0 ? spaceIndex : fittingLength;
     lines.push(rest.slice(0, lineLength));
     rest = rest.slice(lineLength).trimStart();
   }
-  const lastLine = fits(rest)
+  const lastLine = isWithinWidth(rest)
     ? rest
-    : takeFittingText(rest, line => fits(line + ELLIPSIS)).trimEnd() + ELLIPSIS;
+    : takeFittingText(rest, line => isWithinWidth(line + ELLIPSIS)).trimEnd() +
+      ELLIPSIS;
   return [...lines, lastLine];
 }

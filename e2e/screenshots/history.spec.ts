@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { createValueKey } from '@data/edits/changes';
 import {
   draftContainerDelete,
@@ -112,4 +114,23 @@ test('activity while offline', async ({ createUser, openDevice }) => {
     device.page.getByText('Activity needs a connection.'),
   ).toBeVisible();
   await captureScene(device.page, 'activity-offline');
+});
+
+test('activity that is loading, and that fails to load', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  await seedCollection(ana, FREEZER_SEED);
+  const { page } = await openDevice(ana);
+  const pendingRoute = new Promise<Route>(
+    resolve => void page.route('**/activity*', resolve, { times: 1 }),
+  );
+
+  await openCollectionTool(page, 'Freezer', 'Activity');
+  await captureScene(page, 'activity-loading');
+
+  await (await pendingRoute).fulfill({ status: 503 });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScene(page, 'activity-error');
 });

@@ -6,11 +6,37 @@ import {
   test,
 } from '../support';
 
+const LONG_TEXT_SEED = {
+  name: 'Paintings',
+  fields: [
+    {
+      label: 'Insured value at the last appraisal',
+      type: 'number' as const,
+      showTotal: true,
+      format: { prefix: 'CHF ', decimals: 2 },
+    },
+  ],
+  items: [
+    {
+      name: 'Harbour at dusk',
+      containerPath: [
+        'Climate-controlled store behind the east gallery, upper racks',
+      ],
+      tags: ['on loan until the spring show'],
+      values: { 'Insured value at the last appraisal': 123_456_789.5 },
+    },
+    { name: 'Sketch' },
+  ],
+};
+
 const SCENES = [
   { name: 'summary', seed: COINS_SEED, menuEntry: 'Summary' },
   { name: 'summary-empty', seed: { name: 'Stamps' }, menuEntry: 'Summary' },
+  { name: 'summary-long-text', seed: LONG_TEXT_SEED, menuEntry: 'Summary' },
   { name: 'due-items', seed: FREEZER_SEED, menuEntry: /^Due/ },
   { name: 'tags', seed: FREEZER_SEED, menuEntry: 'Tags' },
+  { name: 'tags-long-text', seed: LONG_TEXT_SEED, menuEntry: 'Tags' },
+  { name: 'tags-empty', seed: { name: 'Stamps' }, menuEntry: 'Tags' },
 ];
 
 for (const { name, seed, menuEntry } of SCENES) {

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   addMember,
   captureScene,
@@ -19,6 +21,16 @@ const RECORDS_FILE = createCsvFile('Record shelf.csv', [
   'Hills, Again,Mara Quinn,Attic,€9.00,1991,02/03/2022,folk,0310,worn',
 ]);
 
+/** Makes a method of the device's file service never resolve, so that its task stays in progress. */
+function stallFiles(
+  page: Page,
+  method: 'readBytes' | 'writeBytes',
+): Promise<void> {
+  return page.evaluate(name => {
+    window.stowbook.files[name] = () => new Promise<never>(() => undefined);
+  }, method);
+}
+
 test('import', async ({ createUser, openDevice }) => {
   const device = await openDevice(await createUser('Ana Silva'));
   const { page } = device;
@@ -26,7 +38,7 @@ test('import', async ({ createUser, openDevice }) => {
   await captureScene(page, 'import-start');
 
   await chooseFile(device, createCsvFile('Receipt.pdf', ['%PDF-1.7']));
-  await expect(page.getByText('isn’t a spreadsheet')).toBeVisible();
+  await expect(page.getByText("isn't a spreadsheet")).toBeVisible();
   await captureScene(page, 'import-refused');
 
   await chooseFile(device, RECORDS_FILE);
@@ -35,7 +47,7 @@ test('import', async ({ createUser, openDevice }) => {
   await captureScene(page, 'import-question');
 
   await answer.click();
-  const errorsRow = page.getByRole('button', { name: 'can’t be imported' });
+  const errorsRow = page.getByRole('button', { name: "can't be imported" });
   await page.getByRole('button', { name: 'to know' }).scrollIntoViewIfNeeded();
   await captureScene(page, 'import-preview');
 
@@ -48,6 +60,43 @@ test('import', async ({ createUser, openDevice }) => {
 
   await page.getByRole('button', { name: 'Price, Number' }).click();
   await captureScene(page, 'import-column-choice');
+});
+
+test('import in progress', async ({ createUser, openDevice }) => {
+  const device = await openDevice(await createUser('Ana Silva'));
+  const { page } = device;
+  await page.getByRole('button', { name: 'Import a spreadsheet' }).click();
+  await stallFiles(page, 'readBytes');
+  await chooseFile(device, RECORDS_FILE);
+  await captureScene(page, 'import-reading');
+});
+
+test('import with long names, and its undo', async ({
+  createUser,
+  openDevice,
+}) => {
+  const ana = await createUser('Ana Silva');
+  const name = "Grandfather's railway timetables and station postcards";
+  await seedCollection(ana, { name });
+  const device = await openDevice(ana);
+  const { page } = device;
+  await openCollectionTool(page, name, 'Import');
+  await chooseFile(
+    device,
+    createCsvFile(
+      'Timetables_from_the_attic_checked_by_Ben_final_version_2.csv',
+      ['Name,Line', 'Summer 1938,Porto'],
+    ),
+  );
+  const importButton = page.getByRole('button', { name: 'Import 1 item' });
+  await expect(importButton).toBeEnabled();
+  await captureScene(page, 'import-long-text');
+
+  await importButton.click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await page.getByRole('button', { name: 'Undo last import' }).click();
+  await captureScene(page, 'import-undo');
 });
 
 test('import as a writer', async ({ createUser, openDevice }) => {
@@ -80,6 +129,18 @@ test('export and backup', async ({ createUser, openDevice }) => {
   await openCollectionTool(page, COINS_SEED.name, 'Export');
   await captureScene(page, 'export');
 
+  const shareButton = page.getByRole('button', { name: 'Share or save' });
+  await page.evaluate(() =>
+    window.stowbook.files.failures.failNext('writeBytes'),
+  );
+  await shareButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScene(page, 'export-failed');
+
+  await stallFiles(page, 'writeBytes');
+  await shareButton.click();
+  await captureScene(page, 'export-progress');
+
   await device.launchApp();
   await openCollectionTool(page, COINS_SEED.name, 'Settings');
   await page.getByRole('button', { name: 'Backup', exact: true }).click();
@@ -87,6 +148,19 @@ test('export and backup', async ({ createUser, openDevice }) => {
 
   await device.setOnline(false);
   await captureScene(page, 'backup-offline');
+
+  await device.setOnline(true);
+  await page.route('**/backup', () => undefined);
+  await page.getByRole('button', { name: 'Download backup' }).click();
+  await captureScene(page, 'backup-progress');
+});
+
+test('nothing to export', async ({ createUser, openDevice }) => {
+  const ana = await createUser('Ana Silva');
+  await seedCollection(ana, { name: 'Stamps' });
+  const { page } = await openDevice(ana);
+  await openCollectionTool(page, 'Stamps', 'Export');
+  await captureScene(page, 'export-empty');
 });
 
 test('restore', async ({ createUser, openDevice }) => {
@@ -105,4 +179,10 @@ test('restore', async ({ createUser, openDevice }) => {
     .click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScene(page, 'restore-refused');
+
+  await page.route('**/backups', () => undefined);
+  await page
+    .getByRole('button', { name: 'Restore as a new collection' })
+    .click();
+  await captureScene(page, 'restore-progress');
 });

@@ -21,14 +21,14 @@ const MESSAGES: Record<FileErrorCode, string> = {
   tooManyRows:
     'This file has more than 100,000 rows. Split it and import each part.',
   tooManyColumns:
-    'This file has more than 200 columns. Remove the ones you don’t need and try again.',
+    "This file has more than 200 columns. Remove the ones you don't need and try again.",
   empty: 'This file has no rows to import.',
   legacyWorkbook:
     'This is an older Excel file, or one with a password. Save it as .xlsx without a password, or as CSV.',
   unreadableWorkbook:
-    'This file is damaged or isn’t an Excel workbook. Open it in your spreadsheet app and save it as .xlsx or CSV.',
+    "This file is damaged or isn't an Excel workbook. Open it in your spreadsheet app and save it as .xlsx or CSV.",
   notSpreadsheet:
-    'This file isn’t a spreadsheet. Choose a CSV, TSV or Excel (.xlsx) file.',
+    "This file isn't a spreadsheet. Choose a CSV, TSV or Excel (.xlsx) file.",
 };
 
 /** Refuses a whole file. `message` is written for the user. */

@@ -44,7 +44,7 @@ function findLineEnd(
   return newlineIndex === -1 ? text.length : newlineIndex + 1;
 }
 
-/** Reads one line whose quotes do not pair up, so that it spoils no other row. */
+/** Reads one line whose quotes do not pair up, so that the error affects no other row. */
 function parseFaultyLine(
   line: string,
   dialect: Dialect,

@@ -10,9 +10,9 @@ import { getCellText, normalizeCellText, unescapeFormula } from '../cells';
 import { MAX_ROW_COUNT, SpreadsheetFileError } from '../files/limits';
 import { EXPORT_HEADERS } from '../headers';
 import type { Cell, Sheet, SheetRow } from '../types';
+import { classifyRows, createRowIssue } from './classifyRows';
 import { describeColumns, findNumberNotationId } from './columns';
 import { convertInventoryExport, isInventoryExport } from './inventoryExport';
-import { createRowIssue, screenRows } from './screenRows';
 import type { Table } from './types';
 
 function normalizeCell(cell: Cell, hasEscapedFormulas: boolean): Cell {
@@ -62,7 +62,7 @@ export async function buildTable(
 
   const hasHeader = headerIndex !== -1;
   const headerWidth = hasHeader && !isXlsx ? headers.length : Infinity;
-  const { rows, errors, warnings } = await screenRows(
+  const { rows, errors, warnings } = await classifyRows(
     bodyRows,
     { hasHeader, headerWidth, isAppExport },
     holdProgress(checkpoint, 0.4),

@@ -7,7 +7,10 @@ import type { FieldColumn } from './fieldColumns';
 const MAX_SUBTITLE_FIELD_COUNT = 2;
 const MAX_LIST_VALUE_LENGTH = 40;
 
-function suitsLists({ column, field }: FieldColumn, rowCount: number): boolean {
+function isSuitableForLists(
+  { column, field }: FieldColumn,
+  rowCount: number,
+): boolean {
   const [firstCell = ''] = column.distinctCells;
   return (
     column.filledCount * 2 > rowCount &&
@@ -25,7 +28,9 @@ export function chooseListFields(
 ): Set<Field> {
   const getRank = ({ column }: FieldColumn): number =>
     getListFieldRank(column.header);
-  const suitable = fieldColumns.filter(column => suitsLists(column, rowCount));
+  const suitable = fieldColumns.filter(column =>
+    isSuitableForLists(column, rowCount),
+  );
   const ranked = suitable
     .filter(column => getRank(column) !== Infinity)
     .sort((left, right) => getRank(left) - getRank(right));

@@ -19,7 +19,7 @@ import type { TableColumn, TableRow } from './types';
 const SAMPLE_CELL_COUNT = 100;
 
 /** Returns `label` within the length limit, numbered if `usedLabels` has it, and records it there. */
-export function claimLabel(label: string, usedLabels: Set<string>): string {
+export function reserveLabel(label: string, usedLabels: Set<string>): string {
   for (let ordinal = 1; ; ordinal += 1) {
     const suffix = ordinal === 1 ? '' : ` ${ordinal}`;
     const candidate =
@@ -64,7 +64,7 @@ export async function describeColumns(
     columns.push({
       index,
       header,
-      label: claimLabel(
+      label: reserveLabel(
         isUsableLabel ? label : `Column ${getColumnLetters(index)}`,
         isBuiltIn ? new Set() : usedLabels,
       ),

@@ -25,7 +25,7 @@ import {
   type NotationQuestion,
   type Reading,
 } from '../values/readings';
-import { claimLabel } from './columns';
+import { reserveLabel } from './columns';
 import type { ColumnMapping, Table, TableColumn } from './types';
 
 export interface ColumnQuestion extends NotationQuestion {
@@ -172,7 +172,7 @@ export async function resolveFieldColumns(
     } else if (target.kind === 'newField') {
       const field = {
         ...createBlankField(generateId()),
-        label: claimLabel(column.label, usedLabels),
+        label: reserveLabel(column.label, usedLabels),
         type: target.type,
         membersOnly: isPrivateHeader(column.header),
         order: nextOrder++,

@@ -84,7 +84,7 @@ function describeCandidate(
   return candidate;
 }
 
-function outweighsData({
+function hasHeaderEvidence({
   knownCount,
   labelCount,
   dataCount,
@@ -106,14 +106,14 @@ export function findHeaderRowNumber(sheet: Sheet): number | null {
     width === 1 || row.rowNumber <= (firstFull?.rowNumber ?? 0);
 
   const [header] = [
-    ...candidates.filter(row => row.knownCount >= 2 && outweighsData(row)),
-    ...candidates.filter(row => row === firstFull && outweighsData(row)),
+    ...candidates.filter(row => row.knownCount >= 2 && hasHeaderEvidence(row)),
+    ...candidates.filter(row => row === firstFull && hasHeaderEvidence(row)),
     ...candidates.filter(
       row =>
         row.knownCount > 0 &&
         !row.isMetadata &&
         isAboveData(row) &&
-        outweighsData(row),
+        hasHeaderEvidence(row),
     ),
     // In a sheet that is all text, nothing marks the header, and most sheets have one.
     ...candidates.filter(

@@ -72,8 +72,8 @@ describe('a row that cannot be imported', () => {
 
   it.each([
     [',1,,,', 'Name', 'The name is empty.'],
-    ['Sou,many,,,', 'Copies', '“many” isn’t a number.'],
-    ['Sou,-1,,,', 'Copies', 'A count can’t be less than 0.'],
+    ['Sou,many,,,', 'Copies', "“many” isn't a number."],
+    ['Sou,-1,,,', 'Copies', "A count can't be less than 0."],
     [
       `Sou,,${'a'.repeat(4001)},,`,
       'Mint',
@@ -83,7 +83,7 @@ describe('a row that cannot be imported', () => {
     [
       `Sou,,,,${'a'.repeat(81)}`,
       'Box',
-      'A container’s name can have up to 80 characters.',
+      "A container's name can have up to 80 characters.",
     ],
     ['Sou, worn,1,Paris,old,Tray', null, expect.stringContaining('more cells')],
   ])(

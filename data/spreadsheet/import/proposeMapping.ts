@@ -56,7 +56,7 @@ function findByHeader(
   );
 }
 
-function holdsWords(column: TableColumn): boolean {
+function containsWords(column: TableColumn): boolean {
   return (
     column.type === 'string' &&
     isTrueOfMost(
@@ -66,13 +66,13 @@ function holdsWords(column: TableColumn): boolean {
   );
 }
 
-function holdsPaths(column: TableColumn): boolean {
+function containsPaths(column: TableColumn): boolean {
   const texts = sampleTexts(column);
   const paths = texts.filter(text => SPACED_PATH_SEPARATOR.test(text));
   return (
     paths.length * 2 >= texts.length &&
     !isKnownHeader(column.header) &&
-    holdsWords(column) &&
+    containsWords(column) &&
     // Dimensions such as "10 cm / 4 in" have the separator too.
     !isTrueOfMost(paths, text => /^\d/.test(text))
   );
@@ -90,9 +90,9 @@ function findNameColumn(
   const candidates = columns.filter(
     column =>
       isMostlyFilled(column) &&
-      holdsWords(column) &&
+      containsWords(column) &&
       !isIdentifierHeader(column.header) &&
-      !holdsPaths(column) &&
+      !containsPaths(column) &&
       findByHeader([column], 'container').length === 0,
   );
   const mostDistinctCount = Math.max(
@@ -100,7 +100,9 @@ function findNameColumn(
   );
   return [
     // "Item" is often a row number beside the real name.
-    ...byHeader.filter(column => isMostlyFilled(column) && holdsWords(column)),
+    ...byHeader.filter(
+      column => isMostlyFilled(column) && containsWords(column),
+    ),
     ...byHeader.filter(
       column => column.type === 'string' || hasNameWord(column.header),
     ),
@@ -122,7 +124,7 @@ function findContainerColumn(
   columns: readonly TableColumn[],
 ): TableColumn | undefined {
   return findByHeader(columns, 'container')
-    .concat(columns.filter(holdsPaths))
+    .concat(columns.filter(containsPaths))
     .find(column => {
       const texts = sampleTexts(column);
       const syntax = detectPathSyntax(texts);
@@ -150,7 +152,7 @@ function findTagsColumn(
 }
 
 /** Removes from `unusedFields` and returns the field that `column` is named for. */
-function claimField(
+function extractMatchingField(
   column: TableColumn,
   unusedFields: Set<Field>,
 ): Field | undefined {
@@ -207,7 +209,7 @@ export function proposeMapping(
 
   const unusedFields = new Set(listFields(content.fields));
   listUnassigned().forEach(column => {
-    const field = claimField(column, unusedFields);
+    const field = extractMatchingField(column, unusedFields);
     if (field) {
       targets.set(column, { kind: 'existingField', fieldId: field.id });
     }

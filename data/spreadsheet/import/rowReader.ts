@@ -57,10 +57,10 @@ function findValueError(
   }
   if (value === undefined) {
     const expected = field.type === 'number' ? 'a number' : 'a real date';
-    return `“${shortenText(text, MAX_QUOTED_LENGTH)}” isn’t ${expected}.`;
+    return `“${shortenText(text, MAX_QUOTED_LENGTH)}” isn't ${expected}.`;
   }
   return field.isCount && Number(value) < 0
-    ? 'A count can’t be less than 0.'
+    ? "A count can't be less than 0."
     : null;
 }
 

@@ -32,7 +32,7 @@ function findElementError(
 
 export function findPathError(names: readonly string[]): string | null {
   return findElementError(
-    'A container’s name',
+    "A container's name",
     names,
     LIMITS.containerNameLength,
   );

@@ -137,7 +137,7 @@ export function inferNumberFormat(
   const yearCount = numbers.filter(
     ({ value }) => value >= FIRST_LIKELY_YEAR && value <= LAST_LIKELY_YEAR,
   ).length;
-  const holdsYears =
+  const containsYears =
     decimals === 0 &&
     prefix + suffix === '' &&
     !numbers.some(number => number.isGrouped) &&
@@ -147,6 +147,6 @@ export function inferNumberFormat(
     prefix,
     suffix,
     decimals,
-    thousandsSep: !holdsYears,
+    thousandsSep: !containsYears,
   };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,16 +7,15 @@ import {
   EmptyState,
   ListScreen,
   SectionHeader,
-  SkeletonRows,
 } from '@app/components';
 import { ItemRow } from '@app/features/browse/components/ItemRow';
 import { useItemActions } from '@app/features/browse/hooks/useItemActions';
-import { useCollectionContent } from '@app/features/sync/hooks';
+import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import { useToday } from '@app/hooks/useToday';
-import type { ScreenProps } from '@app/navigation/types';
+import type { ScreenProps, StackNavigation } from '@app/navigation/types';
 import { metrics } from '@app/theme';
 import { DUE_SOON_DAY_COUNT, type DueItem, listDueItems } from '@data/dueDates';
-import type { Item } from '@data/model';
+import type { CollectionContent, Item } from '@data/model';
 import { formatPath } from '@data/paths';
 import { hasRole } from '@data/roles';
 
@@ -24,19 +24,26 @@ const SECTION_TITLES: Record<DueItem['status'], string> = {
   dueSoon: 'Due soon',
 };
 
-export function DueItemsScreen({
-  navigation,
-  route,
-}: ScreenProps<'DueItems'>): ReactNode {
-  const { collectionId } = route.params;
-  const content = useCollectionContent(collectionId);
+const TITLE = 'Due';
+
+export function DueItemsScreen({ route }: ScreenProps<'DueItems'>): ReactNode {
+  return (
+    <CollectionGate collectionId={route.params.collectionId} title={TITLE}>
+      {content => <DueItemList content={content} />}
+    </CollectionGate>
+  );
+}
+
+function DueItemList({ content }: { content: CollectionContent }): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const collectionId = content.collection.id;
   const today = useToday();
   const { actions, overlay } = useItemActions(collectionId);
   const dueItems = useMemo(
-    () => (content ? listDueItems(content, today) : []),
+    () => listDueItems(content, today),
     [content, today],
   );
-  const canEdit = hasRole(content?.collection.role, 'WRITE');
+  const canEdit = hasRole(content.collection.role, 'WRITE');
   const openItem = useCallback(
     (item: Item) =>
       navigation.navigate('ItemDetail', { collectionId, itemId: item.id }),
@@ -47,42 +54,38 @@ export function DueItemsScreen({
     const isFirst = dueItems[index - 1]?.status !== status;
     const isLast = dueItems[index + 1]?.status !== status;
     return (
-      content && (
-        <View style={isLast && styles.sectionEnd}>
-          {isFirst && <SectionHeader title={SECTION_TITLES[status]} />}
-          <CardCell isFirst={isFirst} isLast={isLast}>
-            <ItemRow
-              item={item}
-              fields={content.fields}
-              editableCollectionId={canEdit ? collectionId : undefined}
-              path={formatPath(content, item.containerId)}
-              onPress={openItem}
-              onLongPress={canEdit ? actions.showItemMenu : undefined}
-            />
-          </CardCell>
-        </View>
-      )
+      <View style={isLast && styles.sectionEnd}>
+        {isFirst && <SectionHeader title={SECTION_TITLES[status]} />}
+        <CardCell isFirst={isFirst} isLast={isLast}>
+          <ItemRow
+            item={item}
+            fields={content.fields}
+            editableCollectionId={canEdit ? collectionId : undefined}
+            path={formatPath(content, item.containerId)}
+            onPress={openItem}
+            onLongPress={canEdit ? actions.showItemMenu : undefined}
+          />
+        </CardCell>
+      </View>
     );
   }
 
   return (
     <>
       <ListScreen
-        title="Due"
+        title={TITLE}
         titleMode="large"
         list={{
           data: dueItems,
           keyExtractor: ({ item }) => item.id,
           renderItem: ({ item, index }) => <>{renderDueItem(item, index)}</>,
-          ListEmptyComponent: content ? (
+          ListEmptyComponent: (
             <EmptyState
               icon="calendar-check-outline"
               tint="green"
               title="Nothing is due"
               message={`Items show up here ${DUE_SOON_DAY_COUNT} days before their due date.`}
             />
-          ) : (
-            <SkeletonRows />
           ),
         }}
       />

@@ -1,15 +1,8 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Chip,
-  ChipGroup,
-  EmptyState,
-  Screen,
-  SkeletonRows,
-  Text,
-} from '@app/components';
-import { useCollectionContent } from '@app/features/sync/hooks';
+import { Chip, ChipGroup, EmptyState, Screen, Text } from '@app/components';
+import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import type { ScreenProps } from '@app/navigation/types';
 import { useServices } from '@app/services';
 import { metrics } from '@app/theme';
@@ -24,12 +17,20 @@ import { listDescendants } from '@data/tree';
 import { BarChart } from '../components/BarChart';
 import { StatisticsCard } from '../components/StatisticsCard';
 
+const TITLE = 'Summary';
+
 export function SummaryScreen(props: ScreenProps<'Summary'>): ReactNode {
-  const content = useCollectionContent(props.route.params.collectionId);
   return (
-    <Screen title="Summary" titleMode="large">
-      {content ? <Summary {...props} content={content} /> : <SkeletonRows />}
-    </Screen>
+    <CollectionGate
+      collectionId={props.route.params.collectionId}
+      title={TITLE}
+    >
+      {content => (
+        <Screen title={TITLE} titleMode="large">
+          <Summary {...props} content={content} />
+        </Screen>
+      )}
+    </CollectionGate>
   );
 }
 
@@ -77,7 +78,7 @@ function Summary({
       <EmptyState
         icon="chart-bar"
         title="Nothing to add up yet"
-        message={`Totals appear here once ${scopeName} has items.`}
+        message={`Totals appear here once “${scopeName}” has items.`}
       />
     );
   }

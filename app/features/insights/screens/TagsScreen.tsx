@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { getErrorText } from '@app/api/errors';
@@ -9,37 +10,43 @@ import {
   IconButton,
   ListScreen,
   Row,
-  SkeletonRows,
   useDialogs,
 } from '@app/components';
 import { useBulkSave } from '@app/features/browse/hooks/useBulkSave';
+import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import {
-  useCollectionContent,
   useGetCollectionContent,
   useSaveEdits,
 } from '@app/features/sync/hooks';
-import type { ScreenProps } from '@app/navigation/types';
+import type { ScreenProps, StackNavigation } from '@app/navigation/types';
 import { useServices } from '@app/services';
 import { draftTagRemoval, draftTagRename } from '@data/edits/bulkDrafts';
-import type { Item } from '@data/model';
+import type { CollectionContent, Item } from '@data/model';
 import { formatCount, formatQuantity } from '@data/numbers';
 import { hasRole } from '@data/roles';
 import { tagSchema } from '@data/schemas/item';
 import { listTaggedItems, listTags, type TagCount } from '@data/tags';
 
-export function TagsScreen({
-  navigation,
-  route,
-}: ScreenProps<'Tags'>): ReactNode {
-  const { collectionId } = route.params;
+const TITLE = 'Tags';
+
+export function TagsScreen({ route }: ScreenProps<'Tags'>): ReactNode {
+  return (
+    <CollectionGate collectionId={route.params.collectionId} title={TITLE}>
+      {content => <TagList content={content} />}
+    </CollectionGate>
+  );
+}
+
+function TagList({ content }: { content: CollectionContent }): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const collectionId = content.collection.id;
   const { locale } = useServices();
-  const content = useCollectionContent(collectionId);
   const getContent = useGetCollectionContent();
   const saveEdits = useSaveEdits();
   const [progressPanel, saveBulk] = useBulkSave(collectionId);
   const { showMenu, showPrompt } = useDialogs();
-  const tags = content ? listTags(content) : [];
-  const canEdit = hasRole(content?.collection.role, 'WRITE');
+  const tags = listTags(content);
+  const canEdit = hasRole(content.collection.role, 'WRITE');
 
   /** Reads the store, because a pull can arrive while a dialog is open. */
   function listCurrentItems(tag: string): Item[] {
@@ -100,19 +107,17 @@ export function TagsScreen({
   return (
     <>
       <ListScreen
-        title="Tags"
+        title={TITLE}
         titleMode="large"
         list={{
           data: tags,
           keyExtractor: ({ tag }) => tag,
-          ListEmptyComponent: content ? (
+          ListEmptyComponent: (
             <EmptyState
               icon="tag-outline"
               title="No tags yet"
               message="Tags that are added to items show up here."
             />
-          ) : (
-            <SkeletonRows />
           ),
           ListFooterComponent:
             tags.length > 0 ? (

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@app/services';
 import type { TextRasterizer } from '@data/labels/LabelDocument';
 import type { Label } from '@data/labels/labels';
-import { getLabelLayout } from '@data/labels/layout';
+import { getLabelLayout, type LabelLayout } from '@data/labels/layout';
 import type { LabelSheet } from '@data/labels/sheets';
 
 import { LabelText } from '../components/LabelText';
 
 interface CaptureRequest {
   label: Label;
+  /** From the sheet at the start of the task, which the user can change meanwhile. */
+  layout: LabelLayout;
   resolve: (jpeg: Promise<string>) => void;
 }
 
@@ -49,7 +51,7 @@ export function useTextRasterizer(
       >
         <LabelText
           label={request.label}
-          layout={getLabelLayout(sheet, request.label)}
+          layout={request.layout}
           scale={CAPTURE_SCALE}
         />
       </View>
@@ -57,7 +59,10 @@ export function useTextRasterizer(
   );
   return [
     offscreenView,
-    label => new Promise(resolve => setRequest({ label, resolve })),
+    label =>
+      new Promise(resolve =>
+        setRequest({ label, layout: getLabelLayout(sheet, label), resolve }),
+      ),
   ];
 }
 

@@ -79,8 +79,8 @@ export function FileChooser({
         title="Bring your list as it is"
         message={
           collectionName === undefined
-            ? 'Turn a spreadsheet into a new collection. There’s no template to fill in.'
-            : `Add a spreadsheet’s rows to “${collectionName}”. There’s no template to fill in.`
+            ? "Turn a spreadsheet into a new collection. There's no template to fill in."
+            : `Add a spreadsheet's rows to “${collectionName}”. There's no template to fill in.`
         }
       />
       <UndoImportCard />
@@ -117,7 +117,8 @@ function UndoImportCard(): ReactNode {
   async function confirmUndo(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Undo the last import?',
-      message: 'What it added is deleted, and what it changed goes back.',
+      message:
+        'The items, containers and fields it added are deleted, and what it changed goes back. The collection stays.',
       confirmTitle: 'Undo import',
       isDestructive: true,
     });

@@ -23,7 +23,7 @@ export const PlanSummaryCard = memo(function PlanSummaryCard({
     { title: 'New containers', count: plan.newContainers.length },
     { title: 'New fields', count: plan.newFields.length },
   ].filter(({ count }, index) => count > 0 || index === 0);
-  const errorsTitle = `${formatQuantity(plan.rejectedCount, 'row', locale)} can’t be imported`;
+  const errorsTitle = `${formatQuantity(plan.rejectedCount, 'row', locale)} can't be imported`;
   const warningsTitle = formatQuantity(
     plan.warnings.length,
     'thing to know',
@@ -64,7 +64,7 @@ export const PlanSummaryCard = memo(function PlanSummaryCard({
       {openList === 'warnings' && (
         <IssueSheet
           title={warningsTitle}
-          subtitle="These don’t stop the import"
+          subtitle="These don't stop the import"
           issues={plan.warnings}
           onClose={closeList}
         />

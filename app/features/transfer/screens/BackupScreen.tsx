@@ -64,7 +64,7 @@ function BackupForm({ content }: { content: CollectionContent }): ReactNode {
     if (task.isBusy) {
       return `Downloading… ${formatNumber(downloadedBytes / BYTES_PER_MEGABYTE, 1, true, locale)} MB`;
     }
-    return isOnline ? null : 'You’re offline. A backup needs a connection.';
+    return isOnline ? null : "You're offline. A backup needs a connection.";
   }
 
   return (
@@ -91,7 +91,7 @@ function BackupForm({ content }: { content: CollectionContent }): ReactNode {
         <Banner
           icon="cloud-upload-outline"
           tone="warning"
-          message={`${formatQuantity(pendingCount, 'change', locale)} waiting to sync won’t be in a backup made now.`}
+          message={`${formatQuantity(pendingCount, 'change', locale)} waiting to sync won't be in a backup made now.`}
         />
       )}
       <BackupContentsCard content={content} />
@@ -130,7 +130,7 @@ function BackupContentsCard({
   return (
     <Card
       title="In the backup"
-      footer="Members, Activity and Trash aren’t included."
+      footer="Members, Activity and Trash aren't included."
     >
       {rows.map(({ count, ...rowProps }) => (
         <FeatureRow

@@ -76,7 +76,7 @@ describe('ExportScreen', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Share or save' }));
 
     expect(
-      await screen.findByText(/Couldn’t create the file/),
+      await screen.findByText(/Couldn't create the file/),
     ).toBeOnTheScreen();
   });
 });

@@ -42,7 +42,7 @@ const FORMATS = [
 ] as const;
 
 function describeExportError(): string {
-  return 'Couldn’t create the file. Free up some space and try again.';
+  return "Couldn't create the file. Free up some space and try again.";
 }
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {

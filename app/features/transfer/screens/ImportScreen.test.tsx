@@ -116,7 +116,7 @@ describe('ImportScreen', () => {
     await openImport([...LINES, ',Nobody,€1']);
 
     fireEvent.press(
-      await screen.findByRole('button', { name: /1 row can’t be imported/ }),
+      await screen.findByRole('button', { name: /1 row can't be imported/ }),
     );
 
     expect(await screen.findByText('Row 4 · Title')).toBeOnTheScreen();
@@ -154,7 +154,7 @@ describe('ImportScreen', () => {
   it('says why a file is refused', async () => {
     await openImport(['%PDF-1.7']);
 
-    expect(await screen.findByText(/isn’t a spreadsheet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/isn't a spreadsheet/)).toBeOnTheScreen();
   });
 
   it('keeps the mapping on screen when the save fails', async () => {

@@ -51,14 +51,32 @@ describe('RestoreScreen', () => {
     expect(await screen.findByText('This is not a backup.')).toBeOnTheScreen();
   });
 
+  it('deletes its copy of a backup that the user replaces', async () => {
+    const { app } = await chooseBackup();
+    const deleteFile = jest.spyOn(app.services.files, 'deleteFile');
+    app.services.documentPicker.queueDocument({
+      name: 'Stamps.zip',
+      bytes: new Uint8Array(3),
+    });
+
+    fireEvent.press(
+      screen.getByRole('button', { name: 'Choose another file' }),
+    );
+    await screen.findByText('Stamps.zip');
+
+    expect(deleteFile.mock.calls).toEqual([
+      [expect.stringContaining('Coins.zip')],
+    ]);
+  });
+
   it('retries with the same collection ID', async () => {
     const { uploadFile } = await chooseBackup();
     uploadFile.mockRejectedValue(new Error('connection reset'));
 
     fireEvent.press(screen.getByRole('button', RESTORE_BUTTON));
-    await screen.findByText(/Can’t reach server/);
+    await screen.findByText(/Can't reach server/);
     fireEvent.press(screen.getByRole('button', RESTORE_BUTTON));
-    await screen.findByText(/Can’t reach server/);
+    await screen.findByText(/Can't reach server/);
 
     const [[first], [second]] = uploadFile.mock.calls;
     expect(second.fields).toEqual(first.fields);

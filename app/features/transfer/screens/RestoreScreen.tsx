@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { getErrorText, hasErrorCode } from '@app/api/errors';
 import {
@@ -32,7 +32,7 @@ interface ChosenBackup {
 
 function describeRestoreError(error: unknown): string {
   if (hasErrorCode(error, 'unreachable')) {
-    return 'Can’t reach server. If the upload finished, the collection will still appear. Trying again won’t make a second one.';
+    return "Can't reach server. If the upload finished, the collection will still appear. Trying again won't make a second one.";
   }
   return hasErrorCode(error, 'limit_exceeded')
     ? 'This backup holds more than the server allows.'
@@ -49,6 +49,20 @@ export function RestoreScreen({
   const showNotice = useShowNotice();
   const task = useTask(describeRestoreError);
   const [backup, setBackup] = useState<ChosenBackup>();
+
+  // The picker's copy in the cache directory can take gigabytes.
+  const { crashReporter, files } = services;
+  const backupUri = backup?.document.uri;
+  useEffect(
+    () => () => {
+      if (backupUri !== undefined) {
+        files
+          .deleteFile(backupUri)
+          .catch((error: unknown) => crashReporter.captureError(error));
+      }
+    },
+    [backupUri, crashReporter, files],
+  );
 
   async function pickBackup(): Promise<void> {
     const document = await services.documentPicker.pickDocument('zip');
@@ -67,7 +81,6 @@ export function RestoreScreen({
       onProgress: (sentBytes, totalBytes) =>
         onProgress(sentBytes / (totalBytes ?? document.sizeBytes)),
     });
-    await services.files.deleteFile(document.uri);
     await refresh();
     showNotice(`Restored “${name}”`);
     if (!signal.aborted) {
@@ -84,7 +97,7 @@ export function RestoreScreen({
         <ActionFooter
           title={backup ? 'Restore as a new collection' : 'Choose a backup'}
           message={
-            isOnline ? null : 'You’re offline. Restoring needs a connection.'
+            isOnline ? null : "You're offline. Restoring needs a connection."
           }
           {...(isRestoring && {
             message: task.progress < 1 ? 'Uploading…' : 'Restoring…',
@@ -103,7 +116,7 @@ export function RestoreScreen({
       <EmptyState
         icon="backup-restore"
         title="Restore a backup"
-        message="Choose a ZIP file that was made with Backup in a collection’s settings."
+        message="Choose a ZIP file that was made with Backup in a collection's settings."
       />
       {backup && (
         <Card>

@@ -19,7 +19,7 @@ interface SheetLayout {
   isAppExport: boolean;
 }
 
-interface ScreenedRows {
+interface ClassifiedRows {
   rows: TableRow[];
   errors: RowIssue[];
   warnings: RowIssue[];
@@ -66,11 +66,11 @@ export function createRowIssue(
 }
 
 /** Separates the rows whose shape shows that they are not items, so that they do not affect type inference. */
-export async function screenRows(
+export async function classifyRows(
   rows: readonly SheetRow[],
   { hasHeader, headerWidth, isAppExport }: SheetLayout,
   checkpoint: Checkpoint,
-): Promise<ScreenedRows> {
+): Promise<ClassifiedRows> {
   const titleCount = hasHeader ? 0 : countTitleRows(rows);
   const overlongCount = rows.filter(
     row => row.cells.length > headerWidth,
@@ -80,7 +80,7 @@ export async function screenRows(
 
   const findError = (row: SheetRow, index: number): string | null => {
     if (row.fault === 'malformedQuotes') {
-      return 'A quotation mark isn’t closed, so the columns can’t be told apart.';
+      return "A quotation mark isn't closed, so the columns can't be told apart.";
     }
     if (row.cells.slice(width).some(cell => cell !== '')) {
       return `It has more cells than there are headings. ${QUOTING_ADVICE}`;
@@ -96,20 +96,20 @@ export async function screenRows(
       : null;
   };
 
-  const screened: ScreenedRows = { rows: [], errors: [], warnings: [] };
+  const classified: ClassifiedRows = { rows: [], errors: [], warnings: [] };
   await forEachInChunks(rows, checkpoint, (row, index) => {
     const error = findError(row, index);
     if (error !== null) {
-      screened.errors.push(createRowIssue(row, error));
+      classified.errors.push(createRowIssue(row, error));
       return;
     }
-    screened.rows.push(row);
+    classified.rows.push(row);
     if (row.fault === 'truncated') {
-      screened.warnings.push(
+      classified.warnings.push(
         createRowIssue(row, 'The file ends in the middle of this row.'),
       );
     } else if (row.cells.length > width) {
-      screened.warnings.push(
+      classified.warnings.push(
         createRowIssue(
           row,
           `It has an extra cell, so check that its values are in the right columns. ${QUOTING_ADVICE}`,
@@ -117,5 +117,5 @@ export async function screenRows(
       );
     }
   });
-  return screened;
+  return classified;
 }
