@@ -10,6 +10,12 @@ import { isSameTypedText } from '@data/typedText';
 
 import { useDeleteCollectionMutation } from '../api';
 
+function describeLoss({ itemCount }: Collection, locale: string): string {
+  return itemCount === 0
+    ? 'it'
+    : `it, with its ${formatQuantity(itemCount, 'item', locale)} and any photos,`;
+}
+
 export function DeleteCollectionCard({
   collection,
 }: {
@@ -24,7 +30,7 @@ export function DeleteCollectionCard({
   function promptForName(): void {
     showPrompt({
       title: 'Delete this collection?',
-      message: `This deletes its ${formatQuantity(collection.itemCount, 'item', locale)} and their photos for every member, and can't be undone. Type “${collection.name}” to confirm.`,
+      message: `This deletes ${describeLoss(collection, locale)} for every member, and can't be undone. Type “${collection.name}” to confirm.`,
       label: 'Collection name',
       inputProps: { autoCorrect: false },
       confirmTitle: 'Delete',

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { Role } from '@data/model';
 import { withRole } from '@dev/testing/browse';
@@ -91,6 +92,16 @@ describe('going public', () => {
 });
 
 describe('deleting', () => {
+  it('names no items for an empty collection', async () => {
+    await renderSettings('OWNER');
+
+    await pressControl('Delete collection');
+
+    expect(
+      screen.getByText(/^This deletes it for every member/),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses another name', async () => {
     const app = await renderSettings('OWNER');
 
@@ -144,4 +155,24 @@ it('says which actions need a connection when offline', async () => {
   expect(
     screen.getByRole('button', { name: 'Delete collection' }),
   ).toBeDisabled();
+});
+
+it("shows the collection's new name on the Back button", async () => {
+  await renderScreen(
+    'Container',
+    { collectionId: 'collection', containerId: null },
+    { collections: [CONTENT] },
+  );
+  await pressControl('More actions');
+  await pressControl('Settings');
+
+  await pressControl(/Edit details/);
+  await enterText('Name', 'Medals');
+  await pressControl('Save');
+
+  const backButton = await screen.findByRole('button', { name: 'Back' });
+  // Android's Back button is an arrow without a title.
+  expect(within(backButton).queryAllByText('Medals')).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
 });

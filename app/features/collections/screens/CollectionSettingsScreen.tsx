@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import {
   Card,
@@ -77,6 +78,13 @@ export function CollectionSettingsScreen({
 }: ScreenProps<'CollectionSettings'>): ReactNode {
   const { collectionId } = route.params;
 
+  const { routes } = navigation.getState();
+  const previousRoute =
+    routes[routes.findIndex(({ key }) => key === route.key) - 1];
+  const isOpenedFromRoot =
+    previousRoute?.name === 'Container' &&
+    shallowEqual(previousRoute.params, { collectionId, containerId: null });
+
   function renderLinks(content: CollectionContent): ReactNode {
     return LINK_GROUPS.map((links, index) => (
       <Card key={index}>
@@ -106,7 +114,12 @@ export function CollectionSettingsScreen({
     const isAdmin = hasRole(collection.role, 'ADMIN');
     const isOwner = collection.role === 'OWNER';
     return (
-      <Screen title="Settings" titleMode="large">
+      <Screen
+        title="Settings"
+        titleMode="large"
+        // The covered screen still has the title from before a rename.
+        backTitle={isOpenedFromRoot ? collection.name : undefined}
+      >
         <OfflineBanner />
         <Card>
           <Row
