@@ -188,7 +188,6 @@ export const ItemRow = memo(function ItemRow({
 const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
   stepper: { alignItems: 'center', paddingBottom: 4 },
-  // With its label beside it, the stepper is too wide for the name's line in every row.
   wideStepper: { flexDirection: 'row-reverse', gap: 8 },
   fieldLabel: { maxWidth: 100, marginTop: -1, fontSize: 11 },
 });

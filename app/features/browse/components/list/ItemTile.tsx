@@ -45,7 +45,12 @@ export const ItemTile = memo(function ItemTile({
     >
       <ItemThumbnail item={item} size={size} />
       <View style={styles.texts}>
-        <Text variant="caption" weight="500" numberOfLines={2}>
+        <Text
+          variant="caption"
+          weight="500"
+          numberOfLines={2}
+          style={styles.name}
+        >
           <HighlightedText text={item.name} terms={terms} />
         </Text>
         {valueText ? (
@@ -75,7 +80,15 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: metrics.cardRadius,
     backgroundColor: colors.surface,
   },
-  texts: { gap: 2, paddingHorizontal: 8, paddingTop: 7, paddingBottom: 9 },
+  texts: {
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: 8,
+    paddingTop: 7,
+    paddingBottom: 9,
+  },
+  // Lines up the values of one grid row, whose names take one line or two.
+  name: { flexGrow: 1 },
   mark: {
     position: 'absolute',
     top: 6,
