@@ -16,6 +16,8 @@ import { Breadcrumb } from '@app/features/browse/components/Breadcrumb';
 import { ItemBadges } from '@app/features/browse/components/ItemBadges';
 import { useItemActions } from '@app/features/browse/hooks/useItemActions';
 import { PhotoCarousel } from '@app/features/photos/components';
+import { SyncBadge } from '@app/features/sync/components';
+import { useSyncStatus } from '@app/features/sync/hooks';
 import type { ScreenProps } from '@app/navigation/types';
 import { metrics } from '@app/theme';
 import type { CollectionContent, Item } from '@data/model';
@@ -40,6 +42,7 @@ export function ItemDetail({
   const { showMenu } = useDialogs();
   const { actions, overlay } = useItemActions(collectionId);
   const canEdit = hasRole(role, 'WRITE');
+  const { pendingCount, notSavedCount } = useSyncStatus(collectionId);
 
   async function deleteItem(): Promise<void> {
     if (await actions.deleteItems([item])) {
@@ -97,6 +100,9 @@ export function ItemDetail({
       titleMode="onScroll"
       actions={
         <>
+          {pendingCount + notSavedCount > 0 && (
+            <SyncBadge collectionId={collectionId} />
+          )}
           {canEdit && (
             <BarButton
               title="Edit"

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { getErrorText } from '@app/api/errors';
 import {
+  ActionFooter,
   Banner,
-  Button,
   Card,
   EditorScreen,
   FormInputRow,
@@ -15,7 +14,6 @@ import {
 import { PhotoStrip } from '@app/features/photos/components';
 import { usePhotoDraft } from '@app/features/photos/hooks/usePhotoDraft';
 import { useServices } from '@app/services';
-import { metrics } from '@app/theme';
 import { draftItemCreate } from '@data/edits/drafts';
 import { draftItemFormUpdate } from '@data/edits/itemFormDrafts';
 import { listFields } from '@data/fields';
@@ -108,11 +106,10 @@ export function ItemEditor({
       editor={editor}
       footer={
         isNew && (
-          <Button
+          <ActionFooter
             title="Save and add another"
             variant="secondary"
             onPress={() => void editor.submit(saveAndAddAnother)}
-            style={styles.addAnother}
           />
         )
       }
@@ -163,7 +160,3 @@ export function ItemEditor({
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  addAnother: { marginHorizontal: metrics.margin, marginVertical: 8 },
-});

@@ -15,9 +15,6 @@ interface ItemValuesCardProps {
   onRemoved: () => void;
 }
 
-/** A longer text goes under its label. */
-const MAXIMUM_INLINE_LENGTH = 24;
-
 /** The item's custom values. An empty one is left out, unless it is mandatory or can be stepped. */
 export function ItemValuesCard({
   content: { collection, fields },
@@ -58,12 +55,7 @@ export function ItemValuesCard({
         valueColor="warning"
       />
     ) : (
-      <ValueRow
-        key={field.id}
-        label={field.label}
-        value={text}
-        stacked={text.length > MAXIMUM_INLINE_LENGTH}
-      />
+      <ValueRow key={field.id} label={field.label} value={text} />
     );
   }
 

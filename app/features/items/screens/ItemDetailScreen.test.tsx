@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, toCalendarDate } from '@data/dates';
 import type { Field, Item, Role } from '@data/model';
@@ -63,6 +63,15 @@ it('sends a step of an incomplete item as an increment', async () => {
   await waitFor(() =>
     expect(app.listPushedEdits()).toMatchObject([{ operation: 'increment' }]),
   );
+});
+
+it('shows that an offline change is pending', async () => {
+  const app = await renderDetail([PORTIONS], { Portions: 4 });
+  await act(async () => app.services.network.setOnline(false));
+
+  await pressControl(/^Decrease Portions/);
+
+  expect(await screen.findByText('1 pending')).toBeOnTheScreen();
 });
 
 it('searches for a tag', async () => {
