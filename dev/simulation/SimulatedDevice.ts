@@ -18,7 +18,7 @@ import type { DeviceRequest, ServerResponse } from './ServerGateway';
 
 /** An asynchronous call of the app that stays open until the scheduler ends it. */
 export type Task = { fail(): void } & (
-  | { kind: 'storage'; name: string; complete(): Promise<void> }
+  | { kind: 'storage'; name: 'read' | 'write'; complete(): Promise<void> }
   | {
       kind: 'request';
       request: DeviceRequest;
@@ -40,7 +40,7 @@ function createScheduledStorage(
   tasks: Task[],
 ): KeyValueStorage {
   function scheduleCall<Result>(
-    name: string,
+    name: 'read' | 'write',
     call: () => Promise<Result>,
   ): Promise<Result> {
     return new Promise((resolve, reject) => {

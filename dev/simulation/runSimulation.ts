@@ -20,7 +20,7 @@ import { runStep, startUserAction } from './steps';
 import { draftNewCollection, importItems } from './userActions';
 import { World } from './World';
 
-const STEP_COUNT = 600;
+const STEP_COUNT = 1000;
 /** An import makes its run several times slower. */
 const IMPORT_PROBABILITY = 0.01;
 

@@ -8,7 +8,7 @@ import { generateId } from '@data/ids';
 import { hasRole } from '@data/roles';
 
 import type { Weighted } from './Random';
-import type { SimulatedDevice } from './SimulatedDevice';
+import type { SimulatedDevice, Task } from './SimulatedDevice';
 import { endTask } from './tasks';
 import type { ActionInput, UserAction } from './userActions';
 import { draftNewCollection, USER_ACTIONS } from './userActions';
@@ -21,6 +21,8 @@ const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 /** How often a device with an open call gets to finish one before anything else happens to it. */
 const TASK_PROBABILITY = 0.72;
+/** The moments between two writes are short, and a kill there is the hardest to survive. */
+const KILL_BEFORE_WRITE_PROBABILITY = 0.1;
 const SHARED_COLLECTION_PROBABILITY = 0.85;
 
 export function startUserAction(
@@ -75,13 +77,14 @@ const changeClock: Step = ({ ledger, random }, device) => {
   ledger.recordEvent(device.name, 'clock changed', String(device.clockErrorMs));
 };
 
+function isWrite(task: Task): boolean {
+  return task.kind === 'storage' && task.name === 'write';
+}
+
 const killApp: Step = ({ gateway, ledger }, device) => {
-  const isWriting = device.tasks.some(
-    task => task.kind === 'storage' && task.name === 'write',
-  );
   ledger.recordEvent(
     device.name,
-    isWriting ? 'killed before a write' : 'killed',
+    device.tasks.some(isWrite) ? 'killed before a write' : 'killed',
   );
   for (const task of device.tasks) {
     if (task.kind === 'request' && device.isOnline) {
@@ -132,7 +135,13 @@ export async function runStep(
 ): Promise<void> {
   const { gateway, ledger, random } = world;
   const task = random.pickElement(device.tasks);
-  if (task && random.drawBoolean(TASK_PROBABILITY)) {
+  if (
+    task &&
+    isWrite(task) &&
+    random.drawBoolean(KILL_BEFORE_WRITE_PROBABILITY)
+  ) {
+    await killApp(world, device);
+  } else if (task && random.drawBoolean(TASK_PROBABILITY)) {
     await endTask(device, task, { gateway, ledger, faults: random });
   } else if (device.state.session.status === 'storageError' && !task) {
     ledger.recordEvent(device.name, 'unreadable storage retried');

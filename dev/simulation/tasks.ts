@@ -7,8 +7,8 @@ import type { SimulatedDevice, Task } from './SimulatedDevice';
 type RequestTask = Extract<Task, { kind: 'request' }>;
 type RequestFate = 'delivered' | 'lost' | 'late' | 'repeated' | 'intercepted';
 
-const STORAGE_FAILURE_PROBABILITY = 0.025;
-const RESPONSE_LOSS_PROBABILITY = 0.08;
+/** A start makes about 20 reads for each collection, and most starts should succeed. */
+const FAILURE_PROBABILITIES = { read: 0.008, write: 0.025, response: 0.08 };
 
 const REQUEST_FATES: Weighted<RequestFate>[] = [
   [85, 'delivered'],
@@ -69,13 +69,8 @@ export async function endTask(
     return;
   }
   const { ledger, faults } = environment;
-  const isStorage = task.kind === 'storage';
-  const name = isStorage ? task.name : 'response';
-  if (
-    faults?.drawBoolean(
-      isStorage ? STORAGE_FAILURE_PROBABILITY : RESPONSE_LOSS_PROBABILITY,
-    )
-  ) {
+  const name = task.kind === 'storage' ? task.name : 'response';
+  if (faults?.drawBoolean(FAILURE_PROBABILITIES[name])) {
     ledger.recordEvent(device.name, `${name} failed`);
     task.fail();
   } else {
