@@ -6,19 +6,25 @@ import {
 } from './checkpoint';
 
 describe('createCheckpoint', () => {
-  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('reports progress once a time slice has passed', async () => {
+  it('reports progress at intervals, not at each yield', async () => {
     const onProgress = jest.fn();
     const checkpoint = createCheckpoint({
       signal: new AbortController().signal,
       onProgress,
     });
 
-    await checkpoint(0);
-    jest.advanceTimersByTime(1000);
-    await checkpoint(0.5);
+    for (const [fraction, delay] of [
+      [0, 40],
+      [0.25, 1000],
+      [0.5, 0],
+    ]) {
+      const pendingYield = checkpoint(fraction);
+      await jest.advanceTimersByTimeAsync(delay);
+      await pendingYield;
+    }
 
     expect(onProgress.mock.calls).toEqual([[0], [0.5]]);
   });
@@ -32,7 +38,10 @@ describe('createCheckpoint', () => {
 
     controller.abort();
 
-    await expect(checkpoint(0)).rejects.toThrow('aborted');
+    await Promise.all([
+      expect(checkpoint(0)).rejects.toThrow('aborted'),
+      jest.runAllTimersAsync(),
+    ]);
   });
 });
 

@@ -15,6 +15,8 @@ export interface TaskContext {
 
 /** How long a task runs before the UI gets a turn. With a garbage collection and a render, it stays under 100 ms. */
 const TIME_SLICE_MS = 30;
+/** Each report renders a screen, which takes time from the task. */
+const PROGRESS_INTERVAL_MS = 200;
 /** A loop calls its checkpoint this often, because an `await` for each element would double its time on Hermes. */
 const CHUNK_DURATION_MS = 4;
 
@@ -28,9 +30,13 @@ export function createCheckpoint({
   onProgress,
 }: Partial<TaskContext> = {}): Checkpoint {
   let sliceEndTime = 0;
+  let nextReportTime = 0;
   return async fraction => {
     if (Date.now() >= sliceEndTime) {
-      onProgress?.(fraction);
+      if (Date.now() >= nextReportTime) {
+        nextReportTime = Date.now() + PROGRESS_INTERVAL_MS;
+        onProgress?.(fraction);
+      }
       await yieldToEventLoop();
       sliceEndTime = Date.now() + TIME_SLICE_MS;
     }

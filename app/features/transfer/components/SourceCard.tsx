@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, type Choice, ChoiceRow, IconTile, Row } from '@app/components';
+import { Card, type Choice, ChoiceRow } from '@app/components';
 import { useServices } from '@app/services';
 import { formatQuantity } from '@data/numbers';
 import { MAX_LEADING_ROW_COUNT } from '@data/spreadsheet/files/limits';
@@ -8,6 +8,7 @@ import { MAX_LEADING_ROW_COUNT } from '@data/spreadsheet/files/limits';
 import type { ImportPlanner } from '../hooks/useImportPlan';
 import { describeCells } from '../importSummary';
 import type { SpreadsheetFile } from './FileChooser';
+import { FileRow } from './FileRow';
 
 const ROW_SAMPLE_LENGTH = 60;
 
@@ -37,11 +38,10 @@ export function SourceCard({
 
   return (
     <Card>
-      <Row
-        title={file.name}
-        subtitle="Choose another file"
-        leading={<IconTile icon="file-table-outline" tint="green" size={36} />}
-        chevron
+      <FileRow
+        name={file.name}
+        icon="file-table-outline"
+        tint="green"
         onPress={onChangeFile}
       />
       {file.sheets.length > 1 && (

@@ -60,7 +60,7 @@ describe('RestoreScreen', () => {
     });
 
     fireEvent.press(
-      screen.getByRole('button', { name: 'Choose another file' }),
+      screen.getByRole('button', { name: /Choose another file/ }),
     );
     await screen.findByText('Stamps.zip');
 

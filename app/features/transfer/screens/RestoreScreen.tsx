@@ -1,13 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { getErrorText, hasErrorCode } from '@app/api/errors';
-import {
-  ActionFooter,
-  ActionRow,
-  Card,
-  EmptyState,
-  TaskScreen,
-} from '@app/components';
+import { ActionFooter, Card, EmptyState, TaskScreen } from '@app/components';
 import { useSession } from '@app/features/session/hooks';
 import {
   useIsOnline,
@@ -23,6 +17,7 @@ import { generateId } from '@data/ids';
 
 import { uploadBackup } from '../backupRequests';
 import { FeatureRow } from '../components/FeatureRow';
+import { FileRow } from '../components/FileRow';
 
 interface ChosenBackup {
   document: PickedDocument;
@@ -120,13 +115,10 @@ export function RestoreScreen({
       />
       {backup && (
         <Card>
-          <FeatureRow
+          <FileRow
+            name={backup.document.name}
             icon="folder-zip-outline"
             tint="blue"
-            title={backup.document.name}
-          />
-          <ActionRow
-            title="Choose another file"
             disabled={task.isBusy}
             onPress={() => task.start(pickBackup)}
           />
