@@ -1,4 +1,4 @@
-export { createManualClock, type ManualClock } from './manualClock';
+export { createManualClock } from './manualClock';
 export {
   createFakeServices,
   createFakeServicesWith,

@@ -5,7 +5,7 @@ interface Timer {
   callback(): void;
 }
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Moves time forward and runs the timers that become due, in order. */
   advanceTime(durationMs: number): void;
 }
