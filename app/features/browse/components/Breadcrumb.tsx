@@ -36,6 +36,10 @@ export function Breadcrumb({
   const path = getPath(content.containers, containerId);
   const { leading, hidden, trailing } = abbreviatePath(path);
 
+  // A path this long wraps, and its last name would repeat the title on a line of its own.
+  const shownTrailing =
+    isCurrent && hidden.length > 0 ? trailing.slice(0, -1) : trailing;
+
   const createSegment = ({ id, name }: Container): Segment => ({
     name,
     onPress:
@@ -50,7 +54,7 @@ export function Breadcrumb({
     { name: content.collection.name, onPress: () => openContainer(null) },
     ...leading.map(createSegment),
     ...(hidden.length > 0 ? [ellipsis] : []),
-    ...trailing.map(createSegment),
+    ...shownTrailing.map(createSegment),
   ];
 
   return (

@@ -150,6 +150,12 @@ describe('the breadcrumb', () => {
     });
   });
 
+  test('ends a long path at the parent', async () => {
+    await openContainer('level-500', deepContent);
+
+    expect(screen.getByLabelText('Path')).toHaveTextContent(/level-499$/);
+  });
+
   test('reaches a hidden level of 500', async () => {
     const app = await openContainer('level-500', deepContent);
 
