@@ -14,11 +14,35 @@ import {
 import { FieldValueRows } from '../FieldValueRows';
 import { FormSheet } from '../FormSheet';
 
-export interface FilterSheetProps {
+interface FilterSheetProps {
   content: CollectionContent;
   field: Field;
   onApply: (filter: ItemFilter) => void;
   onClose: () => void;
+}
+
+interface FilterFormProps extends Pick<FilterSheetProps, 'field' | 'onClose'> {
+  footer: string;
+  onSubmit: () => Promise<void>;
+  children: ReactNode;
+}
+
+function FilterForm({
+  field,
+  footer,
+  onSubmit,
+  onClose,
+  children,
+}: FilterFormProps): ReactNode {
+  return (
+    <FormSheet
+      title={`Filter by ${field.label}`}
+      buttons={<Button title="Apply filter" onPress={() => void onSubmit()} />}
+      onClose={onClose}
+    >
+      <Card footer={footer}>{children}</Card>
+    </FormSheet>
+  );
 }
 
 /** Filters a number or date field by its bounds. */
@@ -39,18 +63,15 @@ export function RangeFilterSheet({
   const rowProps = { control, content, field, placeholder: 'Any' };
 
   return (
-    <FormSheet
-      title={`Filter by ${field.label}`}
-      buttons={
-        <Button title="Apply filter" onPress={() => void applyFilter()} />
-      }
+    <FilterForm
+      field={field}
+      footer="Leave one empty for no limit."
+      onSubmit={applyFilter}
       onClose={onClose}
     >
-      <Card footer="Leave one empty for no limit.">
-        <FieldValueRows {...rowProps} name="minimum" label="From" />
-        <FieldValueRows {...rowProps} name="maximum" label="To" />
-      </Card>
-    </FormSheet>
+      <FieldValueRows {...rowProps} name="minimum" label="From" />
+      <FieldValueRows {...rowProps} name="maximum" label="To" />
+    </FilterForm>
   );
 }
 
@@ -71,22 +92,19 @@ export function ValueFilterSheet({
   );
 
   return (
-    <FormSheet
-      title={`Filter by ${field.label}`}
-      buttons={
-        <Button title="Apply filter" onPress={() => void applyFilter()} />
-      }
+    <FilterForm
+      field={field}
+      footer="Shows the items that have exactly this value."
+      onSubmit={applyFilter}
       onClose={onClose}
     >
-      <Card footer="Shows the items that have exactly this value.">
-        <FieldValueRows
-          control={control}
-          name="value"
-          content={content}
-          field={field}
-          placeholder="Type or choose a value"
-        />
-      </Card>
-    </FormSheet>
+      <FieldValueRows
+        control={control}
+        name="value"
+        content={content}
+        field={field}
+        placeholder="Type or choose a value"
+      />
+    </FilterForm>
   );
 }
