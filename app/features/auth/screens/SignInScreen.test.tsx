@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeServices } from '@dev/fakes';
 import type { StubResponse } from '@dev/fakes/transport';
@@ -85,6 +85,16 @@ it('shows only the latest failure when both ways to sign in fail', async () => {
   await pressControl('Email me a code instead');
 
   expect(await screen.findAllByText(/Can't reach server/)).toHaveLength(1);
+});
+
+it('removes the error for a missing email once one is typed', async () => {
+  await renderApp({ user: null });
+  await pressControl('Email me a code instead');
+  await screen.findByText('Email is required.');
+
+  await userEvent.type(screen.getByLabelText('Email'), 'ana');
+
+  expect(screen.queryByText('Email is required.')).toBeNull();
 });
 
 it('shows a wrong code inline', async () => {

@@ -44,6 +44,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { email: expiredUser?.email ?? '', password: '' },
   });
+  const { isSubmitted } = form.formState;
 
   function submitPassword(): void {
     codeSubmission.clearError();
@@ -66,6 +67,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         navigation.navigate('SignInCode', { email });
       }
     });
+  }
+
+  /** The form revalidates on change only after a submit, which requesting a code is not. */
+  function clearUnsubmittedErrors(): void {
+    if (!isSubmitted) {
+      form.clearErrors();
+    }
   }
 
   return (
@@ -94,6 +102,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           control={form.control}
           name="email"
           label="Email"
+          onChange={clearUnsubmittedErrors}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
