@@ -5,6 +5,7 @@ import { getErrorText } from '@app/api/errors';
 import { Banner } from '@app/components';
 import { useViewPreferences } from '@app/features/sync/hooks';
 import { useSubmission } from '@app/hooks/useSubmission';
+import { useAppSelector } from '@app/redux/hooks';
 import { useServices } from '@app/services';
 import type { Collection } from '@data/model';
 import { hasRole } from '@data/roles';
@@ -28,9 +29,11 @@ export function NewReaderBanner({
   const changeRole = useChangeRole(collection.id);
   const submission = useSubmission(getErrorText);
   const isAdmin = hasRole(collection.role, 'ADMIN');
+  // A new collection has no replica until its creation has reached the server.
+  const isOnServer = useAppSelector(state => collection.id in state.replicas);
   const { data } = useListMembersQuery(
     { collectionId: collection.id },
-    { skip: !isAdmin || !isFocused },
+    { skip: !isAdmin || !isFocused || !isOnServer },
   );
 
   const reader = data?.members.find(

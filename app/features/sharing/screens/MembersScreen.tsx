@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '@app/api/errors';
+import type { Schemas } from '@app/api/types';
 import {
   ActionRow,
   Banner,
@@ -55,6 +56,10 @@ function MemberList({ collection }: { collection: Collection }): ReactNode {
   const refreshProps = usePullToRefresh(refetch);
   const canManage = hasRole(collection.role, 'ADMIN') && isOnline;
 
+  function canEditMember({ userId, role }: Schemas['Member']): boolean {
+    return canManage && userId !== currentUserId && role !== 'OWNER';
+  }
+
   function promptForEmail(): void {
     showPrompt({
       title: 'Invite by email',
@@ -88,6 +93,7 @@ function MemberList({ collection }: { collection: Collection }): ReactNode {
       </Screen>
     );
   }
+  const hasEditableMember = data.members.some(canEditMember);
   return (
     <Screen title="Members" titleMode="large" {...refreshProps}>
       {!isOnline && (
@@ -111,8 +117,7 @@ function MemberList({ collection }: { collection: Collection }): ReactNode {
       <Card title={formatQuantity(data.members.length, 'member', locale)}>
         {data.members.map(member => {
           const isCurrentUser = member.userId === currentUserId;
-          const isEditable =
-            canManage && !isCurrentUser && member.role !== 'OWNER';
+          const isEditable = canEditMember(member);
           const name = member.displayName || member.email;
           return (
             <Row
@@ -121,7 +126,11 @@ function MemberList({ collection }: { collection: Collection }): ReactNode {
               title={isCurrentUser ? `${name} (you)` : name}
               subtitle={member.email}
               trailing={
-                <View style={canManage && !isEditable && styles.chevronSpace}>
+                <View
+                  style={
+                    hasEditableMember && !isEditable && styles.chevronSpace
+                  }
+                >
                   <RoleBadge role={member.role} />
                 </View>
               }
