@@ -9,7 +9,7 @@ export function Disabled(): ReactNode {
   return (
     <ActionFooter
       title="Download backup"
-      message="You’re offline. A backup needs a connection."
+      message="You're offline. A backup needs a connection."
       disabled
       onPress={() => {}}
     />

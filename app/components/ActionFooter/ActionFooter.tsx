@@ -14,7 +14,7 @@ interface ActionFooterProps extends ButtonProps {
   progress?: number;
 }
 
-/** A screen's main action, for the `footer` of `TaskScreen`. */
+/** A screen's main action, for the `footer` of a modal screen. */
 export function ActionFooter({
   message,
   progress,

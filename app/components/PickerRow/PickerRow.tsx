@@ -59,7 +59,6 @@ export function PickerRow<Value extends string>({
         {...pickerProps}
         mode="dropdown"
         dropdownIconColor={colors.secondaryText}
-        dropdownIconRippleColor={colors.strongFill}
         style={styles.dropDown}
       />
     </RowBody>

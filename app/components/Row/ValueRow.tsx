@@ -16,6 +16,7 @@ export interface ValueRowProps {
 
 /** The characters of a label and its value that fit on one line of a phone. */
 const MAX_INLINE_LENGTH = 34;
+const MAX_LARGE_INLINE_LENGTH = 14;
 
 /** A label with a read-only value that can be selected and copied. */
 export function ValueRow({
@@ -25,7 +26,7 @@ export function ValueRow({
   valueColor,
 }: ValueRowProps): ReactNode {
   const maxInlineLength = useIsLargeText()
-    ? MAX_INLINE_LENGTH / 2
+    ? MAX_LARGE_INLINE_LENGTH
     : MAX_INLINE_LENGTH;
   if (stacked ?? label.length + value.length > maxInlineLength) {
     return (

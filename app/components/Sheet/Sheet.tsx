@@ -30,7 +30,7 @@ export interface SheetProps {
 }
 
 const MAX_WIDTH = 560;
-const TOP_GAP = 24;
+const TOP_GAP = 8;
 const FULL_SNAP_POINTS = ['100%'];
 
 /** A bottom sheet, open while mounted. */

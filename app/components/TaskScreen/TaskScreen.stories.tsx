@@ -9,7 +9,7 @@ export function Failed(): ReactNode {
   return (
     <TaskScreen
       title="Export"
-      error="Couldn’t create the file. Free up some space and try again."
+      error="Couldn't create the file. Free up some space and try again."
       footer={<ActionFooter title="Share or save" onPress={() => {}} />}
     >
       <EmptyState icon="table-arrow-up" title="13 items" />
