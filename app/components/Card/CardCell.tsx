@@ -38,5 +38,6 @@ const useStyles = createStylesHook(colors => ({
     borderBottomRightRadius: metrics.cardRadius,
   },
   // Every row draws a separator along its top edge; this clips the first row's.
-  clippedSeparator: { marginTop: -StyleSheet.hairlineWidth },
+  // A margin would change the height, by too little for FlashList to move the next row.
+  clippedSeparator: { top: -StyleSheet.hairlineWidth },
 }));

@@ -102,5 +102,5 @@ const useStyles = createStylesHook(colors => ({
     gap: 10,
     marginTop: 20,
   },
-  button: { flexGrow: 1, minWidth: 130, minHeight: 46 },
+  button: { flexGrow: 1, minWidth: 110, minHeight: 46 },
 }));

@@ -163,7 +163,7 @@ const useStyles = createStylesHook(colors => ({
   chevron: { marginRight: -4 },
   accessory: { paddingRight: 12 },
   // With large text, what does not fit beside a wide column moves under it.
-  wideColumn: { minWidth: '75%' },
+  wideColumn: { minWidth: '77%' },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wrappingColumns: {
     flex: 1,

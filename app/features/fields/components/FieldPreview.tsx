@@ -31,7 +31,7 @@ export function FieldPreview({
     <Card title="Preview" style={styles.card}>
       <Row
         title="Sample item"
-        subtitle={label.trim() || 'New field'}
+        titleLines={1}
         leading={
           <IconTile
             icon={resolveIcon(collection.icon)}
@@ -53,7 +53,11 @@ export function FieldPreview({
             )}
           </Text>
         }
-      />
+      >
+        <Text variant="subtitle" color="secondaryText" numberOfLines={1}>
+          {label.trim() || 'New field'}
+        </Text>
+      </Row>
     </Card>
   );
 }

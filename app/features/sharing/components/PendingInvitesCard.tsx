@@ -27,6 +27,7 @@ export function PendingInvitesCard({
           key={invite.id}
           leading={<IconTile icon="email-outline" tint="gray" size={36} />}
           title={invite.email}
+          titleLines={0}
           subtitle={`Expires ${formatDate(toCalendarDate(Date.parse(invite.expiresAt)))}`}
           accessory={
             <Button
