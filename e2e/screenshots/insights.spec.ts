@@ -5,6 +5,7 @@ import {
   seedCollection,
   test,
 } from '../support';
+import { openCollectionTool } from '../support/collectionMenu';
 
 const LONG_TEXT_SEED = {
   name: 'Paintings',
@@ -32,7 +33,6 @@ const LONG_TEXT_SEED = {
 const SCENES = [
   { name: 'summary', seed: COINS_SEED, menuEntry: 'Summary' },
   { name: 'summary-empty', seed: { name: 'Stamps' }, menuEntry: 'Summary' },
-  { name: 'summary-long-text', seed: LONG_TEXT_SEED, menuEntry: 'Summary' },
   { name: 'due-items', seed: FREEZER_SEED, menuEntry: /^Due/ },
   { name: 'tags', seed: FREEZER_SEED, menuEntry: 'Tags' },
   { name: 'tags-long-text', seed: LONG_TEXT_SEED, menuEntry: 'Tags' },
@@ -52,3 +52,13 @@ for (const { name, seed, menuEntry } of SCENES) {
     await captureScene(page, name);
   });
 }
+
+test('summary-long-text', async ({ createUser, openDevice }) => {
+  const ana = await createUser('Ana Silva');
+  await seedCollection(ana, LONG_TEXT_SEED);
+  const { page } = await openDevice(ana);
+  await openCollectionTool(page, LONG_TEXT_SEED.name, 'Summary');
+  await page.getByRole('checkbox', { name: 'Insured value' }).click();
+  await page.getByText('Directly in Paintings').scrollIntoViewIfNeeded();
+  await captureScene(page, 'summary-long-text');
+});

@@ -92,8 +92,9 @@ export function BarChart({
 
 const useStyles = createStylesHook(colors => ({
   bar: { flex: 1, gap: 7, paddingVertical: 11 },
-  texts: { flexDirection: 'row', gap: 12 },
-  label: { flex: 1 },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  // An amount that leaves less than this width moves below the label.
+  label: { flexGrow: 1, flexBasis: '40%' },
   track: { height: 6, borderRadius: 3, backgroundColor: colors.fill },
   fill: { height: 6, borderRadius: 3 },
 }));

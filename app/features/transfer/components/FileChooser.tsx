@@ -65,7 +65,7 @@ export function FileChooser({
           message={
             task.isBusy
               ? 'Reading your file…'
-              : 'CSV, TSV or Excel, up to 50 MB'
+              : 'CSV, TSV or Excel, up to 50\u00a0MB'
           }
           progress={task.isBusy ? task.progress : undefined}
           isBusy={task.isBusy}

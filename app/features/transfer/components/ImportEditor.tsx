@@ -7,6 +7,7 @@ import {
   ActionFooter,
   Card,
   FormInputRow,
+  Row,
   SkeletonRows,
   TaskScreen,
   useDialogs,
@@ -141,9 +142,7 @@ export function ImportEditor({
 
   return (
     <TaskScreen
-      title={
-        destination ? `Import into ${destination.collection.name}` : 'Import'
-      }
+      title="Import"
       error={planner.error ? getTransferErrorText(planner.error) : editor.error}
       isLocked={editor.isBusy}
       footer={
@@ -171,16 +170,22 @@ export function ImportEditor({
         planner={planner}
         onChangeFile={() => void changeFile()}
       />
-      {!destination && (
-        <Card>
+      <Card>
+        {destination ? (
+          <Row
+            variant="form"
+            title="Import into"
+            value={destination.collection.name}
+          />
+        ) : (
           <FormInputRow
             control={form.control}
             name="name"
             label="Collection name"
             returnKeyType="done"
           />
-        </Card>
-      )}
+        )}
+      </Card>
       {!analysis && planner.isPlanning && <SkeletonRows />}
       {analysis && (
         <>
