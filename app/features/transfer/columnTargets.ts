@@ -1,5 +1,6 @@
 /** The choices for a column, in the user's words. */
 import type { IconName } from '@app/components';
+import { FIELD_TYPES } from '@app/features/fields/fieldTypes';
 import { listFields } from '@data/fields';
 import type { CollectionContent, FieldType } from '@data/model';
 import { canCreateFields } from '@data/spreadsheet/import/proposeMapping';
@@ -10,6 +11,7 @@ export interface TargetChoice {
   title: string;
   subtitle?: string;
   icon: IconName;
+  tint: string;
 }
 
 export interface TargetGroup {
@@ -17,22 +19,32 @@ export interface TargetGroup {
   choices: TargetChoice[];
 }
 
-const TYPE_ICONS: Record<FieldType, IconName> = {
-  string: 'format-text',
-  number: 'pound',
-  date: 'calendar-blank-outline',
-};
-
 const ITEM_CHOICES: TargetChoice[] = [
-  { target: { kind: 'name' }, title: 'Name', icon: 'cube-outline' },
-  { target: { kind: 'description' }, title: 'Description', icon: 'text' },
+  {
+    target: { kind: 'name' },
+    title: 'Name',
+    icon: 'cube-outline',
+    tint: 'indigo',
+  },
+  {
+    target: { kind: 'description' },
+    title: 'Description',
+    icon: 'text',
+    tint: 'indigo',
+  },
   {
     target: { kind: 'container' },
     title: 'Container',
     subtitle: 'A name, or a path like Garage / Shelf 2',
     icon: 'package-variant',
+    tint: 'indigo',
   },
-  { target: { kind: 'tags' }, title: 'Tags', icon: 'tag-outline' },
+  {
+    target: { kind: 'tags' },
+    title: 'Tags',
+    icon: 'tag-outline',
+    tint: 'indigo',
+  },
 ];
 
 const ID_CHOICE: TargetChoice = {
@@ -40,33 +52,33 @@ const ID_CHOICE: TargetChoice = {
   title: 'Item ID',
   subtitle: 'Updates the items that were exported',
   icon: 'link-variant',
+  tint: 'indigo',
 };
 
 const SKIP_CHOICE: TargetChoice = {
   target: { kind: 'skip' },
   title: 'Skip',
   icon: 'cancel',
+  tint: 'gray',
 };
 
-const NEW_FIELD_CHOICES = (
-  [
-    ['string', 'Text'],
-    ['number', 'Number'],
-    ['date', 'Date'],
-  ] as const
-).map(([type, title]): TargetChoice => ({
-  target: { kind: 'newField', type },
-  title,
-  icon: TYPE_ICONS[type],
-}));
+function createFieldChoice(
+  target: ColumnTarget,
+  type: FieldType,
+  title: string,
+): TargetChoice {
+  const { icon, tint } = FIELD_TYPES[type];
+  return { target, title, icon, tint };
+}
+
+const NEW_FIELD_CHOICES = (['string', 'number', 'date'] as const).map(type =>
+  createFieldChoice({ kind: 'newField', type }, type, FIELD_TYPES[type].label),
+);
 
 export function listTargetGroups(content: CollectionContent): TargetGroup[] {
   const existingFieldChoices = listFields(content.fields).map(
-    ({ id, label, type }): TargetChoice => ({
-      target: { kind: 'existingField', fieldId: id },
-      title: label,
-      icon: TYPE_ICONS[type],
-    }),
+    ({ id, label, type }) =>
+      createFieldChoice({ kind: 'existingField', fieldId: id }, type, label),
   );
   return [
     { title: 'Item', choices: ITEM_CHOICES },

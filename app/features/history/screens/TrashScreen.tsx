@@ -55,7 +55,7 @@ function TrashList({ collection }: { collection: Collection }): ReactNode {
     showNotice(
       isOnline
         ? `Restored “${entry.name}”`
-        : `“${entry.name}” will be restored when you're back online`,
+        : `“${entry.name}” will be restored when you're back online.`,
     );
   }
 

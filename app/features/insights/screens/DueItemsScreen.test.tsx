@@ -31,3 +31,9 @@ it('lists only the due items, with their container', async () => {
     /Soup.*Top drawer/,
   );
 });
+
+it('says when the collection cannot be loaded', async () => {
+  await renderScreen('DueItems', { collectionId: 'collection' });
+
+  expect(await screen.findByText(/load this collection/)).toBeOnTheScreen();
+});

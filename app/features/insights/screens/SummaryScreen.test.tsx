@@ -37,3 +37,9 @@ it("opens a container's own summary from its bar", async () => {
 
   expect(await screen.findByText('Everything in Europe')).toBeOnTheScreen();
 });
+
+it('says when the collection cannot be loaded', async () => {
+  await renderScreen('Summary', params);
+
+  expect(await screen.findByText(/load this collection/)).toBeOnTheScreen();
+});

@@ -39,3 +39,9 @@ it('shows a reader no options', async () => {
     screen.queryByRole('button', { name: /^Options/ }),
   ).not.toBeOnTheScreen();
 });
+
+it('says when the collection cannot be loaded', async () => {
+  await renderScreen('Tags', params);
+
+  expect(await screen.findByText(/load this collection/)).toBeOnTheScreen();
+});

@@ -44,6 +44,21 @@ describe('LabelsScreen', () => {
     expect(document.getPageCount()).toBe(2);
   });
 
+  it('keeps the size of a running task when the user chooses another', async () => {
+    const getCapturedStyle = () =>
+      screen.getAllByText('Книги', { includeHiddenElements: true })[1]?.props
+        .style;
+    await openLabels(buildContent({ containers: [buildContainer('Книги')] }));
+    pressPrint();
+    await waitFor(() => expect(getCapturedStyle()).toBeDefined());
+    const initialStyle = getCapturedStyle();
+
+    fireEvent.press(screen.getByRole('button', { name: /^Size/ }));
+    fireEvent.press(screen.getByRole('radio', { name: /Large/ }));
+
+    expect(getCapturedStyle()).toEqual(initialStyle);
+  });
+
   it('says when the file cannot be written', async () => {
     const { services } = await openLabels(MOVE);
 

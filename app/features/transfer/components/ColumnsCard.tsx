@@ -1,14 +1,6 @@
 import { memo, type ReactNode, useState } from 'react';
 
-import {
-  Card,
-  Icon,
-  IconTile,
-  OptionRow,
-  Row,
-  Sheet,
-  Text,
-} from '@app/components';
+import { Card, IconTile, OptionRow, Row, Sheet, Text } from '@app/components';
 import type { CollectionContent } from '@data/model';
 import {
   changeTarget,
@@ -38,13 +30,6 @@ interface ColumnsCardProps {
 
 function describeColumn({ column }: ColumnMapping): string {
   return describeCells(column.distinctCells, SAMPLE_LENGTH) || 'Empty';
-}
-
-function getTint({ kind }: ColumnTarget): string {
-  if (kind === 'skip') {
-    return 'gray';
-  }
-  return kind === 'newField' || kind === 'existingField' ? 'teal' : 'blue';
 }
 
 /** Lists the file's columns. Each opens a sheet that changes what it becomes. */
@@ -96,11 +81,7 @@ export const ColumnsCard = memo(function ColumnsCard({
               aria-label={`${column.label}, ${choice?.title}`}
               leading={
                 choice && (
-                  <IconTile
-                    icon={choice.icon}
-                    tint={getTint(target)}
-                    size={36}
-                  />
+                  <IconTile icon={choice.icon} tint={choice.tint} size={36} />
                 )
               }
               chevron
@@ -126,11 +107,11 @@ export const ColumnsCard = memo(function ColumnsCard({
         >
           {groups.map(({ title, choices }) => (
             <Card key={title} title={title}>
-              {choices.map(({ target, icon, ...texts }) => (
+              {choices.map(({ target, icon, tint, ...texts }) => (
                 <OptionRow
                   key={getTargetKey(target)}
                   {...texts}
-                  leading={<Icon name={icon} color="accent" />}
+                  leading={<IconTile icon={icon} tint={tint} size={36} />}
                   isSelected={
                     getTargetKey(target) === getTargetKey(openMapping.target)
                   }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type IconName, IconTile, Row } from '@app/components';
+import { type IconName, IconTile, Row, Text } from '@app/components';
 
 interface FileRowProps {
   name: string;
@@ -21,9 +21,12 @@ export function FileRow({
     <Row
       {...rowProps}
       title={name}
-      subtitle="Choose another file"
       leading={<IconTile icon={icon} tint={tint} size={36} />}
       chevron
-    />
+    >
+      <Text variant="subtitle" color="accent">
+        Choose another file
+      </Text>
+    </Row>
   );
 }
