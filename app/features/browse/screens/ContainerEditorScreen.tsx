@@ -12,6 +12,7 @@ import {
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import { useSaveEdits } from '@app/features/sync/hooks';
 import type { RouteParams, ScreenProps } from '@app/navigation/types';
+import { useRestorableForm } from '@app/navigation/useRestorableForm';
 import { useServices } from '@app/services';
 import { draftContainersCreate } from '@data/edits/bulkDrafts';
 import { draftContainerCreate, draftContainerUpdate } from '@data/edits/drafts';
@@ -89,7 +90,7 @@ function ContainerForm({
   // The container as it was when the editor opened, so that only the user's own changes are sent.
   const [container] = useState(() => content.containers[containerId ?? '']);
   const parentId = container?.parentId ?? params.parentId ?? null;
-  const { control, formState, handleSubmit } = useForm<
+  const containerForm = useForm<
     ContainerEditorForm,
     unknown,
     ValidContainerEditorForm
@@ -103,6 +104,8 @@ function ContainerForm({
       last: '10',
     },
   });
+  useRestorableForm(containerForm);
+  const { control, formState, handleSubmit } = containerForm;
   const isSeries = useWatch({ control, name: 'isSeries' });
   const editor = useEditor({ isDirty: formState.isDirty });
 

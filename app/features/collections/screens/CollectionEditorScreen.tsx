@@ -13,6 +13,7 @@ import {
 } from '@app/components';
 import { useSaveEdits } from '@app/features/sync/hooks';
 import type { ScreenProps } from '@app/navigation/types';
+import { useRestorableForm } from '@app/navigation/useRestorableForm';
 import { DEFAULT_COLOR, DEFAULT_ICON, resolveIcon } from '@data/appearance';
 import {
   draftCollectionCreate,
@@ -35,11 +36,19 @@ import { CollectionGate } from '../components/CollectionGate';
 import { TemplatePicker } from '../components/TemplatePicker';
 
 export function CollectionEditorScreen({
+  navigation,
   route,
 }: ScreenProps<'CollectionEditor'>): ReactNode {
   const { collectionId, templateId } = route.params;
   if (collectionId === undefined) {
-    return <CollectionEditor initialTemplate={findTemplate(templateId)} />;
+    return (
+      <CollectionEditor
+        template={findTemplate(templateId)}
+        onTemplateChange={template =>
+          navigation.setParams({ templateId: template?.id })
+        }
+      />
+    );
   }
   return (
     <CollectionGate
@@ -65,21 +74,25 @@ function createForm(source: Partial<CollectionForm> = {}): CollectionForm {
 
 interface CollectionEditorProps {
   collection?: Collection;
-  initialTemplate?: CollectionTemplate;
+  template?: CollectionTemplate;
+  onTemplateChange?: (template: CollectionTemplate | undefined) => void;
 }
 
 function CollectionEditor({
   collection,
-  initialTemplate,
+  template,
+  onTemplateChange,
 }: CollectionEditorProps): ReactNode {
   const saveEdits = useSaveEdits();
   const [openedCollection] = useState(collection);
-  const [template, setTemplate] = useState(initialTemplate);
+  const [initialTemplate] = useState(template);
+  const collectionForm = useForm({
+    resolver: zodResolver(collectionSchema),
+    defaultValues: createForm(collection ?? initialTemplate),
+  });
+  useRestorableForm(collectionForm);
   const { control, formState, getValues, handleSubmit, setFocus, setValue } =
-    useForm({
-      resolver: zodResolver(collectionSchema),
-      defaultValues: createForm(collection ?? initialTemplate),
-    });
+    collectionForm;
   const [icon, color] = useWatch({ control, name: ['icon', 'color'] });
   const { isDirty, isSubmitted } = formState;
   const editor = useEditor({ isDirty, describeError: getErrorText });
@@ -99,7 +112,7 @@ function CollectionEditor({
     }
     changeValue('icon', templateForm.icon);
     changeValue('color', templateForm.color);
-    setTemplate(nextTemplate);
+    onTemplateChange?.(nextTemplate);
   }
 
   async function saveCollection(form: CollectionForm): Promise<void> {

@@ -18,6 +18,7 @@ import {
 import { CollectionGate } from '@app/features/collections/components/CollectionGate';
 import { useSaveEdits } from '@app/features/sync/hooks';
 import type { ScreenProps } from '@app/navigation/types';
+import { useRestorableForm } from '@app/navigation/useRestorableForm';
 import { useServices } from '@app/services';
 import { useIsLargeText } from '@app/theme';
 import { createBlankField } from '@data/defaults';
@@ -71,11 +72,12 @@ function FieldEditor({
   const [openedField] = useState(
     fieldId === undefined ? undefined : content.fields[fieldId],
   );
-  const { control, formState, handleSubmit, resetField, setValue } =
-    useForm<FieldForm>({
-      resolver: zodResolver(fieldSchema),
-      defaultValues: openedField ?? createBlankField(''),
-    });
+  const fieldForm = useForm<FieldForm>({
+    resolver: zodResolver(fieldSchema),
+    defaultValues: openedField ?? createBlankField(''),
+  });
+  useRestorableForm(fieldForm);
+  const { control, formState, handleSubmit, resetField, setValue } = fieldForm;
   const type = useWatch({ control, name: 'type' });
   const editor = useEditor({
     isDirty: formState.isDirty,
