@@ -25,7 +25,7 @@ export interface ServerResponse {
 }
 
 /** Uses `node:http`, because `fetch` costs several times the CPU time for each request. */
-async function exchange(
+async function sendRequest(
   serverUrl: string,
   { method, path, authorization, body }: DeviceRequest,
 ): Promise<ServerResponse> {
@@ -65,7 +65,7 @@ export class ServerGateway {
 
   async sendRequest(request: DeviceRequest): Promise<ServerResponse> {
     const { userId, method, path } = request;
-    const { status, body } = await exchange(this.serverUrl, request);
+    const { status, body } = await sendRequest(this.serverUrl, request);
 
     const pulledId = /^\/collections\/(.+)\/changes/.exec(path)?.[1];
     const isRefusalExpected =

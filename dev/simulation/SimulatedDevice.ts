@@ -22,7 +22,7 @@ export type Task = { fail(): void } & (
   | {
       kind: 'request';
       request: DeviceRequest;
-      respond(response: ServerResponse): void;
+      deliverResponse(response: ServerResponse): void;
     }
   | { kind: 'response' | 'yield'; complete(): void }
 );
@@ -84,7 +84,7 @@ function scheduleRequest(
   };
   return new Promise((resolve, reject) => {
     const fail = (): void => reject(createNetworkError(config));
-    function respond({ status, body }: ServerResponse): void {
+    function deliverResponse({ status, body }: ServerResponse): void {
       const response = {
         status,
         statusText: '',
@@ -106,7 +106,7 @@ function scheduleRequest(
             );
       tasks.push({ kind: 'response', complete, fail });
     }
-    tasks.push({ kind: 'request', request, respond, fail });
+    tasks.push({ kind: 'request', request, deliverResponse, fail });
   });
 }
 

@@ -48,9 +48,9 @@ async function endRequest(
     task.fail();
   } else if (fate === 'intercepted') {
     const status = faults?.pickElement([200, 403, 404, 502]) ?? 200;
-    task.respond({ status, body: '<html>Sign in to Wi-Fi</html>' });
+    task.deliverResponse({ status, body: '<html>Sign in to Wi-Fi</html>' });
   } else {
-    task.respond(await gateway.sendRequest(request));
+    task.deliverResponse(await gateway.sendRequest(request));
   }
 }
 

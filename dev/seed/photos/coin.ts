@@ -26,7 +26,7 @@ const RADIUS = 270;
 const SHADOW_OFFSET = 12;
 const SHADOW_BLUR = 22;
 
-function clamp(value: number): number {
+function clampValue(value: number): number {
   return Math.min(1, Math.max(0, value));
 }
 
@@ -63,7 +63,7 @@ function getBrightness(relief: Relief, x: number, y: number): number {
   const slope = relief.getHeight(x + 1, y + 1) - relief.getHeight(x - 1, y - 1);
   const sheen = 0.05 * Math.cos(2 * Math.atan2(y, x) + 1.2);
   const distance = Math.hypot(x, y) / RADIUS;
-  return clamp(
+  return clampValue(
     0.66 - (0.16 * (x + y)) / RADIUS + sheen * distance + 0.16 * RADIUS * slope,
   );
 }
@@ -78,13 +78,13 @@ export function drawCoinPhoto(design: CoinDesign): Buffer {
   for (let index = 0; index < WIDTH * HEIGHT; index++) {
     const x = (index % WIDTH) - WIDTH / 2;
     const y = Math.floor(index / WIDTH) - HEIGHT / 2;
-    const coverage = clamp(RADIUS - Math.sqrt(x * x + y * y));
+    const coverage = clampValue(RADIUS - Math.sqrt(x * x + y * y));
     const brightness = coverage > 0 ? getBrightness(relief, x, y) : 0;
     const shadowDistance = Math.sqrt(
       (x - SHADOW_OFFSET) ** 2 + (y - SHADOW_OFFSET) ** 2,
     );
     const clothBrightness =
-      1 - 0.5 * clamp(0.5 + (RADIUS - shadowDistance) / SHADOW_BLUR);
+      1 - 0.5 * clampValue(0.5 + (RADIUS - shadowDistance) / SHADOW_BLUR);
     for (const channel of [0, 1, 2] as const) {
       const metal =
         shadow[channel] + (light[channel] - shadow[channel]) * brightness;

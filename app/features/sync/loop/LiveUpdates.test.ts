@@ -22,7 +22,7 @@ function getSocket(device: TestDevice): FakeSocket {
   return device.services.transport.sockets.slice(-1)[0] as FakeSocket;
 }
 
-async function notify(
+async function sendNotification(
   device: TestDevice,
   message: Schemas['ServerMessage'],
 ): Promise<void> {
@@ -49,7 +49,7 @@ test.each<Schemas['ServerMessage']>([
   const device = await TestDevice.start();
   device.server.applyDrafts(draftRename(PEAS_ID, 'Green peas'));
 
-  await notify(device, message);
+  await sendNotification(device, message);
 
   expect(device.getItem(PEAS_ID)?.name).toBe('Green peas');
 });
@@ -62,7 +62,7 @@ test('fetches the invites again when they change', async () => {
   });
   await dispatch(testApi.endpoints.testInvites.initiate());
 
-  await notify(device, { type: 'invites_changed' });
+  await sendNotification(device, { type: 'invites_changed' });
   await Promise.all(dispatch(testApi.util.getRunningQueriesThunk()));
 
   expect(device.listRequests('GET /invites')).toHaveLength(2);
@@ -70,7 +70,7 @@ test('fetches the invites again when they change', async () => {
 
 test('asks for the notifications of a watched collection', async () => {
   const device = await TestDevice.start();
-  await notify(device, { type: 'ready' });
+  await sendNotification(device, { type: 'ready' });
 
   device.runtime.syncLoop.watchCollection(COLLECTION_ID);
 
