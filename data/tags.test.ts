@@ -14,3 +14,15 @@ it('counts tags across shards, most used first', () => {
     { tag: 'gold', itemCount: 1 },
   ]);
 });
+
+it('puts tags of equal use in natural order', () => {
+  const tags = ['series 10', 'fig', 'series 2', 'éclair'];
+  const content = buildContent({ items: [buildItem('coin', { tags })] });
+
+  expect(listTags(content).map(({ tag }) => tag)).toEqual([
+    'éclair',
+    'fig',
+    'series 2',
+    'series 10',
+  ]);
+});

@@ -1,7 +1,7 @@
 import { memoizeByReference } from '@data/memoize';
 import type { CollectionContent, Item, ItemShard } from '@data/model';
 import { listItems, listShardItems } from '@data/shards';
-import { compareKeys } from '@data/text';
+import { compareKeys, createSortKey } from '@data/text';
 
 export interface TagCount {
   tag: string;
@@ -32,10 +32,18 @@ const getCountsByTag = memoizeByReference((items: readonly Item[]) => {
 });
 
 function sortByUse(counts: CountsByTag): readonly TagCount[] {
-  return Array.from(counts, ([tag, itemCount]) => ({ tag, itemCount })).sort(
-    (left, right) =>
-      right.itemCount - left.itemCount || compareKeys(left.tag, right.tag),
-  );
+  return Array.from(counts, ([tag, itemCount]) => ({
+    tag,
+    itemCount,
+    sortKey: createSortKey(tag),
+  }))
+    .sort(
+      (left, right) =>
+        right.itemCount - left.itemCount ||
+        compareKeys(left.sortKey, right.sortKey) ||
+        compareKeys(left.tag, right.tag),
+    )
+    .map(({ tag, itemCount }) => ({ tag, itemCount }));
 }
 
 /** Returns the tags of `items`, most used first. */
