@@ -11,6 +11,10 @@ import {
 
 const testApi = serverApi.injectEndpoints({
   endpoints: build => ({
+    testExplore: build.query<unknown, void>({
+      query: () => ({ url: '/explore' }),
+      providesTags: ['Explore'],
+    }),
     testInvites: build.query<unknown, void>({
       query: () => ({ url: '/invites' }),
       providesTags: ['Invites'],
@@ -66,6 +70,18 @@ test('fetches the invites again when they change', async () => {
   await Promise.all(dispatch(testApi.util.getRunningQueriesThunk()));
 
   expect(device.listRequests('GET /invites')).toHaveLength(2);
+});
+
+test('fetches Explore again after reconnecting', async () => {
+  const device = await TestDevice.start();
+  const { dispatch } = device.runtime.store;
+  device.services.transport.stubRoute('GET /explore', { status: 503 });
+  await dispatch(testApi.endpoints.testExplore.initiate());
+
+  await sendNotification(device, { type: 'ready' });
+  await Promise.all(dispatch(testApi.util.getRunningQueriesThunk()));
+
+  expect(device.listRequests('GET /explore')).toHaveLength(2);
 });
 
 test('asks for the notifications of a watched collection', async () => {

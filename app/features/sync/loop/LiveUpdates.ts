@@ -119,7 +119,7 @@ export class LiveUpdates {
         this.retryTimer.reset();
         this.sendWatchedIds();
         this.syncLoop.requestFullSync();
-        dispatch(invalidateTags(['Collection', 'Invites']));
+        dispatch(invalidateTags(['Collection', 'Explore', 'Invites']));
         break;
       case 'collection_changed':
         this.syncLoop.requestPull(message.collectionId);
