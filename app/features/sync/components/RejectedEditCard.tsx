@@ -15,8 +15,6 @@ import { useServices } from '@app/services';
 import { describeRejection } from '../describeRejection';
 import type { RejectedEdit } from '../types';
 
-const MAX_INLINE_VALUE_LENGTH = 24;
-
 interface RejectedEditCardProps {
   edit: RejectedEdit;
   onDiscard: () => void;
@@ -44,18 +42,13 @@ export function RejectedEditCard({
         }
       />
       <RowBody style={styles.reason}>
-        <Icon name="alert-circle-outline" color="destructive" size={18} />
+        <Icon name="alert-circle" color="destructive" size={18} />
         <Text variant="caption" color="destructive" style={styles.reasonText}>
           {reason}
         </Text>
       </RowBody>
       {values.map(({ label, text }, index) => (
-        <ValueRow
-          key={index}
-          label={label}
-          value={text}
-          stacked={text.length > MAX_INLINE_VALUE_LENGTH}
-        />
+        <ValueRow key={index} label={label} value={text} />
       ))}
     </Card>
   );

@@ -66,11 +66,7 @@ export function NotSavedScreen({
       header={
         <>
           {error ? (
-            <Banner
-              icon="alert-circle-outline"
-              tone="destructive"
-              message={error}
-            />
+            <Banner icon="alert-circle" tone="destructive" message={error} />
           ) : null}
           {notSavedCount === 0 ? (
             <EmptyState
