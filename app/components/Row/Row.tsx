@@ -23,6 +23,8 @@ export interface RowProps extends Omit<
   trailing?: ReactNode;
   /** A control on the right. It sits outside the row's own touch target. */
   accessory?: ReactNode;
+  /** Moves `accessory` under the text, as large text does. */
+  wrapsAccessory?: boolean;
   chevron?: boolean;
   titleColor?: TextColor;
   /** 0 removes the limit. Large text doubles it. */
@@ -40,6 +42,7 @@ export function Row({
   leading,
   trailing,
   accessory,
+  wrapsAccessory = false,
   chevron = false,
   titleColor,
   titleLines = 2,
@@ -48,6 +51,7 @@ export function Row({
   ...touchableProps
 }: RowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isWrapping = isLargeText || wrapsAccessory;
   const styles = useStyles();
   const texts = (
     <View style={[styles.texts, isLargeText && styles.wideColumn]}>
@@ -104,7 +108,7 @@ export function Row({
         style={[
           styles.body,
           Boolean(accessory) && styles.bodyBeforeAccessory,
-          isLargeText && styles.borderless,
+          isWrapping && styles.borderless,
         ]}
       >
         {columns}
@@ -119,11 +123,11 @@ export function Row({
   const isPressable = Boolean(
     touchableProps.onPress ?? touchableProps.onLongPress,
   );
-  const mainStyle = [styles.main, isLargeText && styles.wideColumn];
+  const mainStyle = [styles.main, isWrapping && styles.wideColumn];
 
   return (
-    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
-      {isLargeText && <View style={styles.separator} />}
+    <View style={[styles.row, isWrapping && styles.wrappingRow]}>
+      {isWrapping && <View style={styles.separator} />}
       {isPressable ? (
         <Touchable feedback="highlight" {...touchableProps} style={mainStyle}>
           {content}
@@ -136,7 +140,7 @@ export function Row({
       {accessory ? (
         <RowBody
           inset={false}
-          style={[styles.accessory, isLargeText && styles.borderless]}
+          style={[styles.accessory, isWrapping && styles.borderless]}
         >
           {accessory}
         </RowBody>

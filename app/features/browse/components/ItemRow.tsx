@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row, Text } from '@app/components';
 import { ItemThumbnail } from '@app/features/photos/components';
@@ -18,6 +18,9 @@ import { CountStepper } from './CountStepper';
 import { HighlightedText, TextSegments } from './HighlightedText';
 import { ItemBadges } from './ItemBadges';
 import { SelectionMark } from './selection/SelectionMark';
+
+/** On a narrower screen, a stepper beside the name leaves it one word a line. */
+const MIN_INLINE_STEPPER_WIDTH = 360;
 
 export interface ItemRowProps {
   item: Item;
@@ -121,6 +124,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const { locale } = useServices();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_INLINE_STEPPER_WIDTH;
   const isCheckbox = isSelected !== undefined;
   const split =
     editableCollectionId && !isCheckbox ? splitCountField(fields) : null;
@@ -157,10 +161,16 @@ export const ItemRow = memo(function ItemRow({
           </View>
         )
       }
+      wrapsAccessory={isNarrow && split !== null}
       accessory={
         split &&
         editableCollectionId && (
-          <View style={[styles.stepper, isLargeText && styles.wideStepper]}>
+          <View
+            style={[
+              styles.stepper,
+              (isLargeText || isNarrow) && styles.wideStepper,
+            ]}
+          >
             <CountStepper
               collectionId={editableCollectionId}
               item={item}
