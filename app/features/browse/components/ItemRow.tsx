@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, Text } from '@app/components';
 import { ItemThumbnail } from '@app/features/photos/components';
+import { useIsNarrowPhone } from '@app/hooks/useIsNarrowPhone';
 import { useServices } from '@app/services';
 import { useIsLargeText } from '@app/theme';
 import { splitCountField } from '@data/counts';
@@ -18,9 +19,6 @@ import { CountStepper } from './CountStepper';
 import { HighlightedText, TextSegments } from './HighlightedText';
 import { ItemBadges } from './ItemBadges';
 import { SelectionMark } from './selection/SelectionMark';
-
-/** On a narrower screen, a stepper beside the name leaves it one word a line. */
-const MIN_INLINE_STEPPER_WIDTH = 360;
 
 export interface ItemRowProps {
   item: Item;
@@ -124,7 +122,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const { locale } = useServices();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_INLINE_STEPPER_WIDTH;
+  const isNarrow = useIsNarrowPhone();
   const isCheckbox = isSelected !== undefined;
   const split =
     editableCollectionId && !isCheckbox ? splitCountField(fields) : null;

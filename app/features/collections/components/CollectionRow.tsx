@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RoleBadge, Row, Text, type TextColor } from '@app/components';
 import { CoverTile } from '@app/features/photos/components';
 import { getCoverPhotoIds } from '@app/features/photos/covers';
 import { SyncIcon } from '@app/features/sync/components';
 import { useSyncStatus } from '@app/features/sync/hooks';
+import { useIsNarrowPhone } from '@app/hooks/useIsNarrowPhone';
 import { useToday } from '@app/hooks/useToday';
 import { useServices } from '@app/services';
 import { useIsLargeText } from '@app/theme';
@@ -22,9 +23,6 @@ interface Warning {
   label: string;
   color: TextColor;
 }
-
-/** Below this window width, badges beside the name would leave it one word a line. */
-const MINIMUM_WIDE_ROW_WIDTH = 360;
 
 function listWarnings(
   dueItems: readonly DueItem[],
@@ -71,14 +69,14 @@ export const CollectionRow = memo(function CollectionRow({
   const { locale } = useServices();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowPhone();
   const content = useDisplayedContent(collection.id);
   const { pendingCount } = useSyncStatus(collection.id);
   const dueItems = useMemo(
     () => (content ? listDueItems(content, today) : []),
     [content, today],
   );
-  const isNarrow = isLargeText || width < MINIMUM_WIDE_ROW_WIDTH;
+  const isNarrow = isLargeText || isNarrow;
   const badges = (
     <View style={styles.badges}>
       {collection.role && <RoleBadge role={collection.role} />}
