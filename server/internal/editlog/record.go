@@ -54,11 +54,15 @@ func RecordPhotoUpload(tx *gorm.DB, locked *collection.Row, authorID, itemID uui
 	}).Error
 }
 
-// loadRecords returns the author and the result of each of editIDs that the log holds.
+// loadRecords returns the author and the result of each of editIDs that the log holds. OFFSET 0
+// keeps one index lookup for each ID. With ANY, the planner reads the whole log of a collection
+// that is newer than its statistics.
 func loadRecords(tx *gorm.DB, collectionID uuid.UUID, editIDs []uuid.UUID) (map[uuid.UUID]*Record, error) {
 	var records []*Record
-	err := tx.Raw("SELECT id, author_id, result FROM edits WHERE collection_id = ? AND id = ANY(?)",
-		collectionID, catalog.IDArray(editIDs)).Scan(&records).Error
+	err := tx.Raw(`
+		SELECT record.* FROM unnest(?::uuid[]) AS submitted (id), LATERAL (
+			SELECT id, author_id, result FROM edits WHERE collection_id = ? AND id = submitted.id OFFSET 0
+		) record`, catalog.IDArray(editIDs), collectionID).Scan(&records).Error
 	recordsByID := make(map[uuid.UUID]*Record, len(editIDs))
 	for _, record := range records {
 		recordsByID[record.ID] = record
