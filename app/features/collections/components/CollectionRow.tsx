@@ -69,14 +69,14 @@ export const CollectionRow = memo(function CollectionRow({
   const { locale } = useServices();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowPhone();
+  const isNarrowPhone = useIsNarrowPhone();
   const content = useDisplayedContent(collection.id);
   const { pendingCount } = useSyncStatus(collection.id);
   const dueItems = useMemo(
     () => (content ? listDueItems(content, today) : []),
     [content, today],
   );
-  const isNarrow = isLargeText || isNarrow;
+  const isNarrow = isLargeText || isNarrowPhone;
   const badges = (
     <View style={styles.badges}>
       {collection.role && <RoleBadge role={collection.role} />}
